@@ -13,13 +13,13 @@ export function summariseCategories(codes: readonly Category[]): string {
   const held = new Set<string>(codes);
   const lines = new Map<string, { people: string; ages: Set<string> }>();
   for (const code of sortCategories(codes)) {
-    const age = code.slice(2);
+    const age = code.replace(/\D/g, '');
     const group = AGE_GROUPS.find(({ male, female }) => [male + age, female + age].includes(code));
     const shared = group && held.has(group.male + age) && held.has(group.female + age);
     const people = shared ? group.both : peopleOf(code);
     const key = `${people}:${group?.male}`;
     const line = lines.get(key) ?? { people, ages: new Set<string>() };
-    if (group && /^\d+$/.test(age)) line.ages.add(group.ages(age));
+    if (group) line.ages.add(group.ages(age));
     lines.set(key, line);
   }
   return [...lines.values()]
