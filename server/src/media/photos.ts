@@ -1,0 +1,57 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import { removeMediaFile, storeMediaFile } from '../platform/mediaFiles';
+import { Refusal } from '../platform/refusal';
+import { media } from './tables';
+
+const LONGEST_SIDE = 1280;
+const MAX_MEGAPIXELS = 110;
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+
+/** Turns the photo upright and writes it afresh, which leaves GPS and every other tag behind. */
+async function reencode(bytes: Buffer): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  try {
+    const photo = sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1e6, autoOrient: true });
+    if (!PHOTO_FORMATS.includes((await photo.metadata()).format)) throw new Error('Not a photo');
+    return await photo
+      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .webp()
+      .toBuffer();
+  } catch {
+    throw new Refusal(
+      400,
+      `Choose a JPEG, PNG or WebP photo of up to ${MAX_MEGAPIXELS} megapixels`,
+    );
+  }
+}
+
+export async function storePhoto(
+  context: Context,
+  ownerId: string,
+  bytes: Buffer,
+): Promise<string> {
+  const url = await storeMediaFile(context, await reencode(bytes), 'webp');
+  await context.db.insert(media).values({ url, ownerId, createdAt: context.clock.now() });
+  return url;
+}
+
+export async function requireOwnPhoto(
+  { db }: Context,
+  ownerId: string,
+  url: string,
+): Promise<void> {
+  const owned = await db.$count(media, and(eq(media.url, url), eq(media.ownerId, ownerId)));
+  if (owned === 0) throw new Refusal(400, 'Use a photo that you uploaded');
+}
+
+async function discard(context: Context, which: SQL): Promise<void> {
+  const files = await context.db.delete(media).where(which).returning();
+  context.afterCommit(() => Promise.all(files.map(({ url }) => removeMediaFile(context, url))));
+}
+
+export const discardPhoto = (context: Context, url: string): Promise<void> =>
+  discard(context, eq(media.url, url));
+
+export const discardPhotosOf = (context: Context, ownerId: string): Promise<void> =>
+  discard(context, eq(media.ownerId, ownerId));

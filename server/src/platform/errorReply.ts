@@ -1,0 +1,42 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { Refusal } from './refusal';
+
+/** Drizzle's wrapper quotes the query's values, which may be personal. */
+export const withoutQueryValues = (error: unknown): unknown =>
+  error instanceof DrizzleQueryError ? error.cause : error;
+
+/** The SQLSTATE of a failed query, such as 23505 for a unique violation. */
+export const sqlState = (error: unknown): string | undefined =>
+  error instanceof DrizzleQueryError ? (error.cause as { code?: string }).code : undefined;
+
+const ZOD_WORDING = /^(Invalid|Too (big|small)|Unrecognized)/;
+
+function asRefusal(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const { message = 'Invalid input', instancePath = '' } = error.validation[0] ?? {};
+    const field = instancePath.slice(1).replaceAll('/', '.') || 'the request';
+    return new Refusal(400, ZOD_WORDING.test(message) ? `Check ${field}. ${message}` : message);
+  }
+  // Class 22 is a value that the database cannot hold, such as a NUL character or the year 0.
+  if (sqlState(error)?.startsWith('22')) {
+    return new Refusal(400, 'A value is out of range or has a character that cannot be stored');
+  }
+  const { statusCode = 500 } = error;
+  return statusCode < 500 ? new Refusal(statusCode, error.message) : undefined;
+}
+
+export function replyToError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = asRefusal(error);
+  if (!refusal) request.log.error({ err: withoutQueryValues(error) }, 'request failed');
+  void reply
+    .code(refusal?.statusCode ?? 500)
+    .type('application/json')
+    .send({ message: refusal?.message ?? 'Something went wrong on our side. Try again.' });
+}

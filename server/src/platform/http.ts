@@ -1,0 +1,101 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import { sql } from 'drizzle-orm';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { endpoint } from '@squash/core/api/endpoint';
+import { DONE, done } from '@squash/core/api/fields';
+import type { Area, Identify } from './area';
+import type { Context } from './context';
+import { replyToError } from './errorReply';
+import { mediaFolder } from './mediaFiles';
+import { Refusal } from './refusal';
+import { routeRegistrar } from './route';
+import { serveWebApp } from './webApp';
+
+const REQUESTS_PER_ACCOUNT_MINUTE = 1200;
+/** Higher, because a whole club may browse signed out from one address. */
+const REQUESTS_PER_ADDRESS_MINUTE = 6000;
+
+const health = endpoint({
+  method: 'GET',
+  path: '/health',
+  summary: 'Whether the server and its database are ready',
+  access: 'public',
+  reply: done,
+});
+
+async function limitRates(http: FastifyInstance): Promise<void> {
+  await http.register(rateLimit, {
+    timeWindow: '1 minute',
+    max: ({ caller }) => (caller ? REQUESTS_PER_ACCOUNT_MINUTE : REQUESTS_PER_ADDRESS_MINUTE),
+    keyGenerator: ({ caller, ip }) => caller?.id ?? ip,
+    errorResponseBuilder: (_, { after }) =>
+      new Refusal(429, `Too many requests. Try again in ${after}.`),
+  });
+}
+
+export async function createHttpServer(
+  context: Context,
+  areas: Area[],
+  identify: Identify,
+): Promise<FastifyInstance> {
+  const http = fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    // Fastify's own request lines quote the URL, which can hold coordinates and secrets.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: replyToError,
+  });
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(replyToError);
+  http.setNotFoundHandler((_, reply) => reply.code(404).send({ message: 'No such route' }));
+  http.addHook('onRequest', (_, reply, next) => {
+    void reply.header('x-content-type-options', 'nosniff');
+    next();
+  });
+
+  // Sessions are bearer tokens, never cookies, so another origin gains nothing by calling.
+  await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  if (context.config.rateLimit) await limitRates(http);
+  await http.register(compress, {
+    threshold: 2048,
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await http.register(multipart, { limits: { files: 1, fields: 20, fieldSize: 10_000 } });
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Squash Social API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  const route = routeRegistrar(http, context, (token) => identify(context, token));
+  route(health, () => context.db.execute(sql`select 1`).then(() => DONE));
+  for (const area of areas) area.routes?.(route, context);
+
+  http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
+  for (const path of ['/', '/app']) {
+    http.get(path, { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
+  }
+  await http.register(serveWebApp, { prefix: '/app/' });
+  await http.register(staticFiles, {
+    root: mediaFolder(context),
+    prefix: '/media/',
+    decorateReply: false,
+    suppressWarning: true,
+    maxAge: '1 day',
+  });
+  return http;
+}

@@ -1,0 +1,65 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Environment } from '../platform/config';
+import { overHttp, STAFF_EMAIL, testApi, type TestApi } from './apiClient';
+
+export interface RunningProcess {
+  origin: string;
+  child: ChildProcess;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+export interface ServerProcess extends RunningProcess, TestApi {}
+
+export const CLI_SCRIPT = fileURLToPath(new URL('../cli.ts', import.meta.url));
+
+/** Runs a TypeScript server script, and waits until it prints its loopback address. */
+export async function startScript(script: string, settings: Environment): Promise<RunningProcess> {
+  const child = spawn(process.execPath, ['--import', 'tsx', script], {
+    env: { PATH: process.env.PATH, ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const origin = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', (output: Buffer) => {
+      const address = /http:\/\/127\.0\.0\.1:\d+/.exec(output.toString());
+      if (address) resolve(address[0]);
+      else if (/"level":[56]0/.test(output.toString())) process.stderr.write(output);
+    });
+    void exited.then(([code]) =>
+      reject(new Error(`${script} ended with ${code} before it served`)),
+    );
+  });
+  return {
+    origin,
+    child,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
+
+/** The real server on a free port. Unless DATA_DIR is given, its data goes when it stops. */
+export async function startServerProcess(settings: Environment = {}): Promise<ServerProcess> {
+  const scratch = await mkdtemp(join(tmpdir(), 'squash-run-'));
+  const running = await startScript(CLI_SCRIPT, {
+    PORT: '0',
+    HOST: '127.0.0.1',
+    DATA_DIR: scratch,
+    SEED: 'none',
+    RATE_LIMIT: 'off',
+    ADMIN_EMAILS: STAFF_EMAIL,
+    ...settings,
+  });
+  return {
+    ...running,
+    ...testApi(overHttp(running.origin)),
+    stop: (signal) =>
+      running.stop(signal).then(() => rm(scratch, { recursive: true, force: true })),
+  };
+}
