@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'app/src/testing/**'];
 
@@ -21,8 +21,11 @@ export default defineConfig([
   expo,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescript.configs.strict],
-    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    extends: [typescript.strict],
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: 'tsconfig.json' } },
+    },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -46,7 +49,11 @@ export default defineConfig([
   },
   {
     files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**'],
-    rules: { 'expo/no-dynamic-env-var': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+    },
   },
   forbidImports(
     ['core/src/**'],
@@ -69,7 +76,7 @@ export default defineConfig([
     ['server/src/*/**'],
     [
       {
-        regex: '^\\.\\./[^./]+/(area|\\w*[rR]outes)$',
+        regex: '^\\.\\./(?!platform/)[^./]+/(area|\\w*[rR]outes)$',
         message: 'One area calls another through its logic, never its routes.',
       },
     ],
