@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { Column } from './layout';
+import { PageFrame, usePageMargins, usePullToRefresh } from './pageFrame';
+import {
+  EmptyState,
+  ErrorState,
+  Loading,
+  Skeleton,
+  StaleNote,
+  type EmptyStateProps,
+  type Loadable,
+} from './states';
+
+/** What `useApiPages` returns. For a reply with no pages, pass `{ ...query, items }`. */
+export interface ListSource<Item> extends Loadable<unknown> {
+  items: readonly Item[];
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface PagedListProps<Item> {
+  query: ListSource<Item>;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Needed for rows that have no `id`. */
+  keyOf?: (item: Item) => string;
+  empty: EmptyStateProps;
+  /** Scrolls with the list, above it. */
+  header?: ReactNode;
+  /** Stays in view under the list. */
+  footer?: ReactNode;
+}
+
+const idOf = (item: unknown): string => (item as { id: string }).id;
+
+/** A whole screen of rows: virtualised, endless, with pull to refresh and all three states. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  keyOf = idOf,
+  empty,
+  header,
+  footer,
+}: PagedListProps<Item>): ReactNode {
+  const margins = usePageMargins();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const { items, error } = query;
+
+  let blank = <EmptyState {...empty} />;
+  if (error) blank = <ErrorState error={error} onRetry={query.refetch} />;
+  else if (query.data === undefined) blank = <Skeleton />;
+
+  const stale = error !== null && items.length > 0;
+  return (
+    <PageFrame footer={footer}>
+      <FlatList
+        data={items}
+        keyExtractor={(item) => keyOf(item)}
+        renderItem={({ item, index }) => <>{renderItem(item, index)}</>}
+        ListHeaderComponent={
+          header || stale ? (
+            <Column gap="md">
+              {header}
+              {stale && <StaleNote query={query} />}
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={blank}
+        ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}
+        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={margins}
+      />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TOUCH_TARGET } from '../theme/theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a thumb-sized target, and pressed and disabled looks. */
+export function Tappable({ style, disabled, ...rest }: TappableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ApiError, messageOf } from '../api/ApiError';
+import { usePalette } from '../theme/surface';
+import { radius, space } from '../theme/theme';
+import { Button } from './Button';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { Column } from './layout';
+import { IconDisc } from './ListRow';
+import { Text } from './Text';
+
+export function Loading(): ReactNode {
+  const { accent } = usePalette();
+  return <ActivityIndicator aria-label="Loading" color={accent} style={styles.loading} />;
+}
+
+/** Blank cards in the shape of the list that is on its way. */
+export function Skeleton({ rows = 3 }: { rows?: number }): ReactNode {
+  const { raised } = usePalette();
+  return (
+    <Column role="progressbar" aria-label="Loading" accessible gap="md">
+      {Array.from({ length: rows }, (_, row) => (
+        <Card key={row}>
+          {(['60%', '85%', '40%'] as const).map((width) => (
+            <View key={width} style={[styles.line, { width, backgroundColor: raised }]} />
+          ))}
+        </Card>
+      ))}
+    </Column>
+  );
+}
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** What to do next. */
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <IconDisc icon={icon} size={52} />
+      <Text variant="strong" style={styles.centred}>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="quiet" style={styles.centred}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+    </Card>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const unreachable = error instanceof ApiError && error.status === null;
+  return (
+    <View role="alert">
+      <EmptyState
+        icon={unreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
+        title="Could not load this"
+        message={messageOf(error)}
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    </View>
+  );
+}
+
+/** Why an action failed, beside the control that started it. Nothing when it did not. */
+export function ErrorText({ error }: { error: Error | string | null | undefined }): ReactNode {
+  if (!error) return null;
+  return (
+    <Text role="alert" variant="label" tone="danger">
+      {typeof error === 'string' ? error : error.message}
+    </Text>
+  );
+}
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+/** Says that what is on screen is older than it should be. */
+export function StaleNote({ query }: { query: Loadable<unknown> }): ReactNode {
+  if (!query.error || query.data === undefined) return null;
+  return (
+    <Button
+      kind="link"
+      icon="cloud-offline-outline"
+      label="Could not refresh. Try again"
+      onPress={query.refetch}
+    />
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Loadable<Data>;
+  children: (data: Data) => ReactNode;
+  skeletonRows?: number;
+}
+
+/** Draws a query's data once it is there, with a skeleton before and a retry if it fails. */
+export function Loaded<Data>({ query, children, skeletonRows }: LoadedProps<Data>): ReactNode {
+  const refused = query.error instanceof ApiError && !query.error.retryable;
+  if (query.error && (refused || query.data === undefined)) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  if (query.data === undefined) return <Skeleton rows={skeletonRows} />;
+  return (
+    <>
+      <StaleNote query={query} />
+      {children(query.data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { padding: space.xl },
+  line: { height: 14, borderRadius: radius.round },
+  card: { alignItems: 'center', padding: space.xl },
+  centred: { textAlign: 'center' },
+  action: { marginTop: space.xs, paddingHorizontal: space.xl },
+});

@@ -1,0 +1,49 @@
+import { alertsApi, alertsChanged } from '@squash/core/alerts/api';
+import { useEffect } from 'react';
+import { credentials } from '../../api/credentials';
+import { refreshQueries } from '../../api/queryClient';
+import { usePollInterval, useSocketEvent } from '../../api/socket';
+import { useStore } from '../../api/store';
+import { showToast } from '../../components/toast';
+import { useUser } from '../../context/session';
+import { openPath } from '../../navigation/navigate';
+import {
+  deliverAlerts,
+  forgetDeliveries,
+  permissionAnswers,
+  plannedReminders,
+  scheduleReminders,
+} from '../../services/alertDelivery';
+import { useAlerts } from '../../services/alerts';
+import { notifier } from '../../services/notifier/notifier';
+
+/** Hands the account's alerts and reminders to the notifier for as long as it is signed in. */
+export default function AlertDelivery(): null {
+  const { id, mutedAlertKinds } = useUser();
+  const alerts = useAlerts(usePollInterval()).firstPage?.items;
+  const reminders = useStore(plannedReminders);
+  const answers = useStore(permissionAnswers);
+
+  useSocketEvent(alertsChanged, () => void refreshQueries([alertsApi.list]));
+
+  useEffect(() => notifier.onNotification(({ link }) => openPath(link ?? '/alerts')), []);
+
+  useEffect(() => {
+    if (!alerts) return;
+    deliverAlerts(alerts, mutedAlertKinds, ({ text }) => showToast(text)).catch(console.warn);
+  }, [alerts, mutedAlertKinds]);
+
+  useEffect(() => {
+    if (reminders) scheduleReminders(reminders, mutedAlertKinds).catch(console.warn);
+  }, [reminders, mutedAlertKinds, answers]);
+
+  useEffect(
+    () =>
+      credentials.subscribe(() => {
+        if (credentials.get()?.userId !== id) forgetDeliveries().catch(console.warn);
+      }),
+    [id],
+  );
+
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { AreaRoutes } from '../../navigation/areaRoutes';
+
+export const routes: AreaRoutes = {};
