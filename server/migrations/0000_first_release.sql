@@ -74,6 +74,56 @@ CREATE TABLE "milestones" (
 	"name" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tournament_changes" (
+	"position" bigserial PRIMARY KEY NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"field" text NOT NULL,
+	"old_value" text,
+	"new_value" text,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tournaments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"external_id" text,
+	"source" text NOT NULL,
+	"organiser_id" uuid,
+	"name" text NOT NULL,
+	"city" text,
+	"country_code" text,
+	"venue" text,
+	"categories" text[] NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"entry_open" date,
+	"entry_close" date,
+	"level" text,
+	"fee" text,
+	"entry_url" text,
+	"disruption" text,
+	"draw_out" boolean NOT NULL,
+	"entries_open_at" timestamp with time zone,
+	"entries_close_at" timestamp with time zone,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"sample" boolean NOT NULL,
+	"edits" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "tournament_runs_forwards" CHECK ("tournaments"."start_date" <= "tournaments"."end_date")
+);
+--> statement-breakpoint
+CREATE TABLE "watches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"armed_at" timestamp with time zone NOT NULL,
+	"reminded7" boolean DEFAULT false NOT NULL,
+	"reminded3" boolean DEFAULT false NOT NULL,
+	"known_milestone" text,
+	CONSTRAINT "watches_userId_tournamentId_unique" UNIQUE("user_id","tournament_id")
+);
+--> statement-breakpoint
 CREATE TABLE "clubs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -102,6 +152,10 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_changes" ADD CONSTRAINT "tournament_changes_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "home_clubs" ADD CONSTRAINT "home_clubs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "home_clubs" ADD CONSTRAINT "home_clubs_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -113,5 +167,8 @@ CREATE INDEX "users_federation_id_index" ON "users" USING btree ("federation_id"
 CREATE INDEX "users_lat_lng_index" ON "users" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "tournament_changes_tournament_id_position_index" ON "tournament_changes" USING btree ("tournament_id","position");--> statement-breakpoint
+CREATE INDEX "tournaments_revision_index" ON "tournaments" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "watches_tournament_id_index" ON "watches" USING btree ("tournament_id");--> statement-breakpoint
 CREATE INDEX "clubs_city_key_name_id_index" ON "clubs" USING btree ("city_key","name","id");--> statement-breakpoint
 CREATE INDEX "clubs_name_id_index" ON "clubs" USING btree ("name","id");
