@@ -9,6 +9,7 @@ import { tournament, tournamentDraft, tournamentSource, tournamentWithHistory } 
 export const MAX_SEASON_SIZE = 2500;
 export const MAX_WATCHED = 1000;
 export const MAX_FILTER_CITIES = 50;
+export const MAX_SEARCH_LENGTH = 100;
 
 /** A query key that may be given any number of times. Blank values are passed over. */
 const repeated = z
@@ -46,7 +47,7 @@ const filterFields = z.object({
   from: unlessBlank(day),
   to: unlessBlank(day),
   country: unlessBlank(countryCode),
-  q: optionalText('Search', 100).optional(),
+  q: optionalText('Search', MAX_SEARCH_LENGTH).optional(),
   source: tournamentSource.optional(),
   entriesOpen: flag,
   /** Needs a session. */
@@ -66,6 +67,8 @@ export type CalendarFilter = z.output<typeof calendarFilter>;
 export const optionCounts = z.object({
   cities: z.array(z.object({ city: z.string(), count: z.number() })),
   countries: z.array(z.object({ countryCode: z.string(), count: z.number() })),
+  /** With neither a city nor a country chosen. */
+  anywhere: z.number(),
   categories: z.partialRecord(category, z.number()),
   dates: z.object({
     any: z.number(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { type Category, categoryLabel, sortCategories } from '../categories/categories';
+import { currentCityName } from '../places/cityKey';
 import { countryName } from '../places/countries';
-import { type CalendarFilter, calendarFilter } from './api';
+import { type CalendarFilter, calendarFilter, MAX_SEARCH_LENGTH } from './api';
 import { DATE_PRESETS, PRESET_LABELS, presetRange } from './datePresets';
 import { daySpan, fullDay } from './days';
 
@@ -99,12 +100,13 @@ export function fromAddress(address: Partial<Record<keyof Address, unknown>>): C
   );
   return {
     country: read({ country: address.country })?.country,
-    city: read({ city: partsOf(address.city, CITY_SEPARATOR) })?.city ?? [],
+    city: read({ city: partsOf(address.city, CITY_SEPARATOR) })?.city.map(currentCityName) ?? [],
     category: sortCategories(codes),
     when: from || to ? 'range' : when.exclude(['range']).catch('any').parse(address.when),
     from,
     to,
-    q: read({ q: address.q })?.q ?? '',
+    // Not trimmed: the search box shows this while someone types.
+    q: z.string().max(MAX_SEARCH_LENGTH).catch('').parse(address.q),
     view: view.catch('all').parse(address.view),
   };
 }
@@ -119,7 +121,7 @@ export const placeLabel = ({ city, country }: Choices): string =>
   firstAndRest(city) ?? (country ? `All ${countryName(country)}` : 'Anywhere');
 
 export const categoriesLabel = ({ category }: Choices): string =>
-  firstAndRest(category.map(categoryLabel)) ?? 'Category';
+  firstAndRest(category.map(categoryLabel)) ?? 'Everyone';
 
 export function datesLabel({ when, from, to }: Choices): string {
   if (from && to) return daySpan(from, to);

@@ -66,6 +66,7 @@ export function countOptions(
     countries: tally(matching({ city: [], country: undefined }), countryOf, countryOf).map(
       ({ name, count }) => ({ countryCode: name, count }),
     ),
+    anywhere: count({ city: [], country: undefined }),
     categories,
     dates: {
       any: count(ANY_DATE),

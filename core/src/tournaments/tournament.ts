@@ -93,10 +93,13 @@ const announced = (
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2199;
 
-const seasonDay = day.refine(
-  (value) => value >= `${FIRST_YEAR}` && value < `${LAST_YEAR + 1}`,
-  `Give a year from ${FIRST_YEAR} to ${LAST_YEAR}`,
-);
+const seasonDay = z
+  .string('Choose a date')
+  .pipe(day)
+  .refine(
+    (value) => value >= `${FIRST_YEAR}` && value < `${LAST_YEAR + 1}`,
+    `Give a year from ${FIRST_YEAR} to ${LAST_YEAR}`,
+  );
 
 /** The draft's fields, without the rules that compare them. */
 export const draftFields = z.object({

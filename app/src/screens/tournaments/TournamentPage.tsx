@@ -1,0 +1,105 @@
+import { type ReactNode, useMemo } from 'react';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/layout';
+import { sharePath } from '../../components/links';
+import { Page } from '../../components/Page';
+import { EmptyState, ErrorState, Skeleton } from '../../components/states';
+import { TabStrip } from '../../components/TabStrip';
+import { Text } from '../../components/Text';
+import { useSession } from '../../context/session';
+import { mayOpen } from '../../navigation/access';
+import { LazyView } from '../../navigation/LazyView';
+import { openTab, useHeader } from '../../navigation/navigate';
+import type { ScreenProps } from '../../navigation/params';
+import { reloadTournament, useTournament } from '../../services/tournaments';
+import { ageText } from './SeasonNotice';
+import { TOURNAMENT_TABS } from './tabs';
+import { TournamentSummary } from './TournamentSummary';
+
+export default function TournamentPage({
+  route,
+  navigation,
+}: ScreenProps<'TournamentPage'>): ReactNode {
+  const { id } = route.params;
+  const { user } = useSession();
+  const { tournament, changes, clashes, season, query, missing } = useTournament(id);
+  const name = tournament?.name;
+  useHeader({
+    right: useMemo(
+      () =>
+        name && (
+          <IconButton
+            icon="share-social-outline"
+            label="Share"
+            onPress={() => sharePath(name, `/tournaments/${id}`)}
+          />
+        ),
+      [id, name],
+    ),
+  });
+
+  if (missing) {
+    return (
+      <Page>
+        <EmptyState
+          icon="help-circle-outline"
+          title="This tournament is not listed"
+          message="The link may be incomplete, or the tournament may have been removed."
+          action={{ label: 'Browse tournaments', onPress: () => openTab('Tournaments') }}
+        />
+      </Page>
+    );
+  }
+  if (!tournament) {
+    return (
+      <Page>
+        {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+      </Page>
+    );
+  }
+
+  const [firstTab] = TOURNAMENT_TABS;
+  const tab = TOURNAMENT_TABS.find(({ value }) => value === route.params.tab) ?? firstTab;
+  const header = (
+    <Column gap="md">
+      {query.error && (
+        <Button
+          kind="link"
+          icon="cloud-offline-outline"
+          label={
+            query.data ? 'Could not refresh. Try again' : `Saved ${ageText(season)}. Try again`
+          }
+          onPress={() => void reloadTournament()}
+        />
+      )}
+      {tab === firstTab ? (
+        <TournamentSummary tournament={tournament} now={season.now} clashes={clashes} />
+      ) : (
+        <Text variant="heading" role="heading" aria-level={2}>
+          {tournament.name}
+        </Text>
+      )}
+      <TabStrip
+        options={TOURNAMENT_TABS}
+        value={tab.value}
+        onChange={(value) => navigation.setParams({ tab: value })}
+      />
+    </Column>
+  );
+
+  if (mayOpen(tab.access, user)) {
+    return <LazyView key={tab.value} load={tab.load} props={{ tournament, changes, header }} />;
+  }
+  return (
+    <Page>
+      {header}
+      <EmptyState
+        icon="lock-closed-outline"
+        title="Sign in to see the players"
+        message="Names are shown only to people with an account."
+        action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+      />
+    </Page>
+  );
+}
