@@ -13,6 +13,13 @@ const commands = new Map<string, Command>([
       load: () => import('./commands/serve'),
     },
   ],
+  [
+    'import',
+    {
+      summary: 'Preview or import a calendar or other spreadsheet (see import --help)',
+      load: () => import('./commands/import'),
+    },
+  ],
 ]);
 
 const usage = [

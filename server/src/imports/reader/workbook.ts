@@ -1,0 +1,100 @@
+import { tidyCell } from '@squash/core/imports/cells/text';
+import { MAX_IMPORT_ROWS, TOO_MANY_ROWS } from '@squash/core/imports/limits';
+import { Unzip, UnzipInflate } from 'fflate';
+import readWorkbook from 'read-excel-file/node';
+import { HEADER_SEARCH_ROWS, LAST_SHEET_ROW, UnreadableFile, type Sheet } from './sheet';
+
+const MAX_UNPACKED_MEGABYTES = 64;
+/** The library fills every sheet out to a rectangle, however few of its cells are used. */
+const MAX_CELLS = 5_000_000;
+/** Deflate grows data about a thousandfold at most, so one step stays small. */
+const STEP_BYTES = 8 * 1024;
+
+const ROW_TAG = /<(?:\w+:)?row\b[^<>]*?\sr=["'](\d+)/g;
+const FILLED_CELL_TAG = /<(?:\w+:)?c\b[^<>]*?\sr=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
+
+export const isWorkbook = (bytes: Uint8Array): boolean =>
+  Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
+
+/** Counts what really comes out, since the sizes that an archive declares can be wrong. */
+function unpackParts(bytes: Uint8Array): Uint8Array[][] {
+  const parts: Uint8Array[][] = [];
+  let unpacked = 0;
+  const archive = new Unzip((file) => {
+    if (!/\.(?:xml|rels)$/.test(file.name)) return;
+    const chunks: Uint8Array[] = [];
+    parts.push(chunks);
+    file.ondata = (error, chunk) => {
+      if (error) throw error;
+      unpacked += chunk.length;
+      chunks.push(chunk);
+    };
+    file.start();
+  });
+  archive.register(UnzipInflate);
+  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+    archive.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
+    if (unpacked > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
+      throw new UnreadableFile(
+        `The workbook unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. Save the sheet as CSV UTF-8 and import that.`,
+      );
+    }
+  }
+  return parts;
+}
+
+const columnNumber = (letters: string): number =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+function refuseIfHuge(bytes: Uint8Array): void {
+  let cells = 0;
+  for (const chunks of unpackParts(bytes)) {
+    const xml = Buffer.concat(chunks).toString('latin1');
+    let [rows, columns, rowsWithEmpty] = [0, 0, 0];
+    for (const [, row] of xml.matchAll(ROW_TAG))
+      rowsWithEmpty = Math.max(rowsWithEmpty, Number(row));
+    for (const [, letters = '', row] of xml.matchAll(FILLED_CELL_TAG)) {
+      rows = Math.max(rows, Number(row));
+      columns = Math.max(columns, columnNumber(letters));
+    }
+    if (rows > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS || rowsWithEmpty > LAST_SHEET_ROW) {
+      throw new UnreadableFile(TOO_MANY_ROWS);
+    }
+    cells += Math.max(rows * columns, rowsWithEmpty);
+  }
+  if (cells > MAX_CELLS) {
+    throw new UnreadableFile(
+      `The workbook spans more than ${MAX_CELLS.toLocaleString('en')} cells. Delete the columns and sheets that are not needed.`,
+    );
+  }
+}
+
+/** "2027-02-05", "2027-02-05 18:30" or, for a time alone, "18:30", as the sheet shows them. */
+function dateText(date: Date): string {
+  const toTheMinute = new Date(Math.round(date.getTime() / 60_000) * 60_000).toISOString();
+  const [day, time] = [toTheMinute.slice(0, 10), toTheMinute.slice(11, 16)];
+  if (day < '1905') return time;
+  return time === '00:00' ? day : `${day} ${time}`;
+}
+
+const cellText = (value: unknown): string =>
+  value instanceof Date ? dateText(value) : tidyCell(String(value ?? ''));
+
+export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  try {
+    refuseIfHuge(bytes);
+    const sheets = (await readWorkbook(Buffer.from(bytes))).filter(({ data }) => data.length > 0);
+    return sheets.map(({ sheet, data }) => ({
+      name: sheets.length > 1 ? tidyCell(sheet) : undefined,
+      rows: data
+        .map((cells, index) => ({ number: index + 1, cells: cells.map(cellText) }))
+        .filter(({ cells }) => cells.some(Boolean)),
+    }));
+  } catch (cause) {
+    if (cause instanceof UnreadableFile) throw cause;
+    throw new UnreadableFile(
+      'The file is damaged, or is not an .xlsx workbook. Save it again as .xlsx or CSV UTF-8.',
+      { cause },
+    );
+  }
+}
