@@ -1,0 +1,3 @@
+export function watchOtherTabs(onChange: (key: string) => void): void {
+  window.addEventListener('storage', ({ key }) => key && onChange(key));
+}
