@@ -64,6 +64,57 @@ CREATE TABLE "alerts" (
 	CONSTRAINT "alerts_userId_key_unique" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "match_disputes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"match_id" uuid NOT NULL,
+	"raised_by" uuid NOT NULL,
+	"key" text NOT NULL,
+	"reason" text NOT NULL,
+	"other_result" jsonb,
+	"other_events" jsonb,
+	"raised_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone,
+	CONSTRAINT "match_disputes_matchId_key_unique" UNIQUE("match_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source" text NOT NULL,
+	"status" text NOT NULL,
+	"date" date NOT NULL,
+	"player_a_id" uuid,
+	"player_b_id" uuid,
+	"guest_a" text,
+	"guest_b" text,
+	"venue_id" uuid,
+	"format" jsonb NOT NULL,
+	"games" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"winner" text,
+	"ending" text,
+	"marked" boolean DEFAULT false NOT NULL,
+	"first_server" text DEFAULT 'A' NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"server" text,
+	"side" text,
+	"event_count" integer DEFAULT 0 NOT NULL,
+	"fixture_kind" text,
+	"fixture_id" uuid,
+	"fixture_label" text,
+	"fixture_link" text,
+	"organiser_id" uuid,
+	"repeat_of" uuid,
+	"entered_by" uuid,
+	"confirm_by" timestamp with time zone,
+	"confirmed_at" timestamp with time zone,
+	"settled_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "two_different_players" CHECK ("matches"."player_a_id" <> "matches"."player_b_id"),
+	CONSTRAINT "player_a_is_account_or_guest" CHECK (("matches"."player_a_id" is null) <> ("matches"."guest_a" is null)),
+	CONSTRAINT "player_b_is_account_or_guest" CHECK (("matches"."player_b_id" is null) <> ("matches"."guest_b" is null)),
+	CONSTRAINT "a_result_has_a_winner" CHECK ("matches"."status" in ('live', 'unfinished') or "matches"."winner" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"url" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -72,6 +123,25 @@ CREATE TABLE "media" (
 --> statement-breakpoint
 CREATE TABLE "milestones" (
 	"name" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rating_ledger" (
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "rating_ledger_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"match_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"change" double precision NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"reversed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "rally_events" (
+	"match_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"outcome" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"server" text,
+	"side" text,
+	CONSTRAINT "rally_events_match_id_seq_pk" PRIMARY KEY("match_id","seq")
 );
 --> statement-breakpoint
 CREATE TABLE "tournament_changes" (
@@ -151,7 +221,18 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_raised_by_users_id_fk" FOREIGN KEY ("raised_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_player_a_id_users_id_fk" FOREIGN KEY ("player_a_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_player_b_id_users_id_fk" FOREIGN KEY ("player_b_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_venue_id_clubs_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."clubs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_repeat_of_matches_id_fk" FOREIGN KEY ("repeat_of") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matches" ADD CONSTRAINT "matches_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rating_ledger" ADD CONSTRAINT "rating_ledger_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rating_ledger" ADD CONSTRAINT "rating_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rally_events" ADD CONSTRAINT "rally_events_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournament_changes" ADD CONSTRAINT "tournament_changes_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -166,7 +247,15 @@ CREATE INDEX "users_name_id_index" ON "users" USING btree ("name","id");--> stat
 CREATE INDEX "users_federation_id_index" ON "users" USING btree ("federation_id");--> statement-breakpoint
 CREATE INDEX "users_lat_lng_index" ON "users" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "match_disputes_raised_by_index" ON "match_disputes" USING btree ("raised_by");--> statement-breakpoint
+CREATE INDEX "matches_of_player_a" ON "matches" USING btree ("player_a_id","date");--> statement-breakpoint
+CREATE INDEX "matches_of_player_b" ON "matches" USING btree ("player_b_id","date");--> statement-breakpoint
+CREATE INDEX "matches_entered_by" ON "matches" USING btree ("entered_by","created_at");--> statement-breakpoint
+CREATE INDEX "matches_open" ON "matches" USING btree ("status","changed_at") WHERE "matches"."status" in ('live', 'disputed');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_result_per_fixture" ON "matches" USING btree ("fixture_kind","fixture_id") WHERE "matches"."status" in ('pending', 'confirmed', 'disputed');--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_move_per_match" ON "rating_ledger" USING btree ("match_id","user_id") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
+CREATE INDEX "standing_moves" ON "rating_ledger" USING btree ("user_id","position") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
 CREATE INDEX "tournament_changes_tournament_id_position_index" ON "tournament_changes" USING btree ("tournament_id","position");--> statement-breakpoint
 CREATE INDEX "tournaments_revision_index" ON "tournaments" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "watches_tournament_id_index" ON "watches" USING btree ("tournament_id");--> statement-breakpoint

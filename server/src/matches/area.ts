@@ -1,3 +1,13 @@
+import { uuid } from '@squash/core/api/fields';
 import type { Area } from '../platform/area';
+import { seedMatches } from './demo';
+import { purgeMatches } from './purge';
+import { matchRoutes } from './routes';
 
-export const matchesArea: Area = {};
+export const matchesArea: Area = {
+  routes: matchRoutes,
+  // Anyone signed in who has a match's link may watch, even before its first upload.
+  rooms: { match: (_context, user, id) => user !== null && uuid.safeParse(id).success },
+  seedDemo: seedMatches,
+  purgeUser: purgeMatches,
+};
