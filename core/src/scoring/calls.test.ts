@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { markerCall } from './calls';
-import { pointsTo, stateAfter, type Tap } from './sampleLogs';
+import { DEFAULT_FORMAT } from './format';
+import { replayMatch } from './replay';
+import { logOf, pointsTo, stateAfter, type Tap } from './sampleLogs';
 import { scoreSheet } from './scoreSheet';
 import { shareText } from './shareText';
-import { matchFigures } from './statistics';
+import { shortNames } from './shortNames';
+import { matchFigures, playDuration } from './statistics';
 import { clockText, readTimer } from './timers';
 
 const names = { A: 'Rao', B: 'Nair' };
@@ -64,6 +67,24 @@ it('counts rallies, decisions and runs, leaving out what was undone', () => {
       B: { points: 1, letsOnServe: 0, strokesWon: 0, appealsRefused: 1, longestRun: 1 },
     },
   });
+});
+
+it('leaves a suspension of play off the match clock', () => {
+  const log = logOf(pointsTo(2, 2));
+  const state = replayMatch({ format: DEFAULT_FORMAT, firstServer: 'A' }, [
+    ...log.slice(0, 2),
+    ...log.slice(2).map((event) => ({ ...event, at: event.at.replace('-09T', '-10T') })),
+  ]);
+  expect(playDuration(state)).toBe(40_000);
+  expect(playDuration(state, Date.parse(state.steps.at(-1)!.event.at) + 5000)).toBe(45_000);
+});
+
+it.each([
+  ['A. Rao', 'K. Meenakshi Nair', 'A. Rao', 'Meenakshi'],
+  ['Arjun Deshpande', 'Arjun Kulkarni', 'Deshpande', 'Kulkarni'],
+  ['Arjun K. Mehta', 'Arjun S. Mehta', 'Arjun K. Mehta', 'Arjun S. Mehta'],
+])('calls %s and %s by short names that differ', (A, B, shortA, shortB) => {
+  expect(shortNames({ A, B })).toEqual({ A: shortA, B: shortB });
 });
 
 it('shares a result with the winner first', () => {

@@ -22,17 +22,18 @@ export interface MatchFigures {
   players: Record<PlayerKey, PlayerFigures>;
 }
 
-/** When the first rally was marked, in epoch milliseconds; null until then. */
-export function playBeganAt({ steps }: MatchState): number | null {
-  const first = steps.find(({ event }) => isRally(event.outcome));
-  return first ? Date.parse(first.event.at) : null;
-}
+/** Twice the longest break that the rules allow. A longer one means that play was suspended. */
+const LONGEST_BREAK_MS = 30 * 60_000;
 
-/** From the first rally to the latest standing event. */
-export function playDuration(state: MatchState): number {
-  const began = playBeganAt(state);
-  const last = state.steps.at(-1);
-  return began !== null && last ? Math.max(0, Date.parse(last.event.at) - began) : 0;
+/** Time on court from the first rally to the last event, or to `now` while the match goes on. */
+export function playDuration({ steps, winner }: MatchState, now?: number): number {
+  const first = steps.findIndex(({ event }) => isRally(event.outcome));
+  if (first < 0) return 0;
+  const moments = steps.slice(first).map(({ event }) => Date.parse(event.at));
+  if (now !== undefined && !winner) moments.push(now);
+  return moments
+    .map((moment, index) => moment - (moments[index - 1] ?? moment))
+    .reduce((total, gap) => (gap > 0 && gap < LONGEST_BREAK_MS ? total + gap : total), 0);
 }
 
 export const countRallies = ({ steps }: MatchState): number =>

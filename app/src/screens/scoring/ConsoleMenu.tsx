@@ -118,7 +118,7 @@ export function ConsoleMenu({ match, onMark, onClose }: ConsoleMenuProps): React
 
   return (
     <Sheet title={topic ? TOPICS[topic].title : 'Match menu'} onClose={onClose}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <Column>
           {!topic && (
             <>

@@ -1,7 +1,7 @@
 import type { PlayerNames } from '@squash/core/scoring/format';
 import type { MatchState } from '@squash/core/scoring/replay';
 import { scoreSheet } from '@squash/core/scoring/scoreSheet';
-import { playBeganAt } from '@squash/core/scoring/statistics';
+import { countRallies } from '@squash/core/scoring/statistics';
 import { clockText, readTimer, type CourtTimer } from '@squash/core/scoring/timers';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
@@ -76,7 +76,7 @@ export const CourtBoard = memo(function CourtBoard({
     content = (
       <Countdown key={timer.startedAt} timer={timer} onStop={() => setTimer(matchId, null)} />
     );
-  } else if (playBeganAt(state) === null && state.games.length === 0 && !state.winner) {
+  } else if (state.games.length === 0 && !state.winner && countRallies(state) === 0) {
     content = (
       <Button
         kind="link"

@@ -1,6 +1,6 @@
 import { scoreText } from '@squash/core/scoring/game';
 import type { MatchState } from '@squash/core/scoring/replay';
-import { playBeganAt, playDuration } from '@squash/core/scoring/statistics';
+import { playDuration } from '@squash/core/scoring/statistics';
 import { clockText } from '@squash/core/scoring/timers';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +9,7 @@ import { colors, radius, space } from '../../theme/theme';
 import { useNow } from './useNow';
 
 function MatchClock({ state }: { state: MatchState }): ReactNode {
-  const now = useNow();
-  const elapsed = state.winner ? playDuration(state) : now - (playBeganAt(state) ?? now);
+  const elapsed = playDuration(state, useNow());
   return (
     <Text testID="match-clock" variant="mono" tone="quiet" maxFontSizeMultiplier={1.3}>
       {clockText(elapsed)}

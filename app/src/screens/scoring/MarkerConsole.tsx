@@ -1,5 +1,6 @@
 import { markerCall } from '@squash/core/scoring/calls';
 import type { PlayerKey } from '@squash/core/scoring/format';
+import { shortNames } from '@squash/core/scoring/shortNames';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -67,7 +68,11 @@ export function MarkerConsole({ match }: { match: PhoneMatch }): ReactNode {
     <>
       <GamesStrip state={state} label={landscape ? null : match.label} />
       <CourtBoard matchId={id} state={state} names={names} timer={match.timer} />
-      <CallLine call={markerCall(state, names)} turn={match.events.length} compact={compact} />
+      <CallLine
+        call={markerCall(state, shortNames(names))}
+        turn={match.events.length}
+        compact={compact}
+      />
     </>
   );
   const rallyButtons = (

@@ -1,7 +1,8 @@
 import { foldText } from '@squash/core/places/cityKey';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useOnline } from '../../api/online';
+import { Column } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -10,7 +11,9 @@ import { useSettled } from '../../components/useSettled';
 import { useSession } from '../../context/session';
 import { identityOf, useKnownPlayers, usePlayerSearch } from '../../services/scoring/knownPlayers';
 import type { CourtPlayer } from '../../services/scoring/phoneMatch';
-import { space } from '../../theme/theme';
+
+/** Typing narrows the list, so it need never be longer. */
+const RECENT_PLAYERS_SHOWN = 20;
 
 interface PlayerChooserProps {
   title: string;
@@ -31,6 +34,7 @@ export function PlayerChooser({ title, onChoose, onClose }: PlayerChooserProps):
     foldText(player.name).includes(foldText(name));
   const known = useKnownPlayers()
     .filter(fits)
+    .slice(0, RECENT_PLAYERS_SHOWN)
     .map((player) => {
       const member = player.userId === user?.id ? 'You' : 'Member';
       return { player, detail: player.userId ? member : 'Guest' };
@@ -73,22 +77,19 @@ export function PlayerChooser({ title, onChoose, onClose }: PlayerChooserProps):
           onPress={() => onChoose(guest)}
         />
       )}
-      <FlatList
-        data={[...known, ...found]}
-        keyExtractor={({ player }) => identityOf(player)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        renderItem={({ item: { player, detail } }) => (
-          <ListRow
-            icon="person-outline"
-            title={player.name}
-            detail={detail}
-            onPress={() => onChoose(player)}
-          />
-        )}
-      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Column>
+          {[...known, ...found].map(({ player, detail }) => (
+            <ListRow
+              key={identityOf(player)}
+              icon="person-outline"
+              title={player.name}
+              detail={detail}
+              onPress={() => onChoose(player)}
+            />
+          ))}
+        </Column>
+      </ScrollView>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: space.sm } });

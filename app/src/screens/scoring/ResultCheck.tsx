@@ -22,7 +22,7 @@ export function ResultCheck({
   const withGuest = !match.fixture && !(players.A.userId && players.B.userId);
   return (
     <Sheet title="Check the result" onClose={onClose}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <Column gap="md">
           <ResultCard match={match} />
           {mayCorrectPlayers(match) && (

@@ -7,7 +7,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useUnloadWarning } from '../../components/useUnloadWarning';
 import { useCircumstances } from '../../services/scoring/hooks';
-import { matchStore } from '../../services/scoring/phone';
+import { matchStore, uploadQueue } from '../../services/scoring/phone';
 import { stateOf, type PhoneMatch } from '../../services/scoring/phoneMatch';
 import type { Circumstances } from '../../services/scoring/uploadState';
 import { colors, space } from '../../theme/theme';
@@ -22,6 +22,8 @@ interface Notice {
   tone: keyof typeof TONES;
   icon: IconName;
   text: string;
+  /** What a tap on the banner tries again. */
+  retry?: () => void;
 }
 
 function noticeFor(
@@ -33,14 +35,21 @@ function noticeFor(
   if (unsaved) {
     const text =
       'Not saved: this phone’s storage is full or blocked. Keep the app open, and tap here to try again.';
-    return { tone: 'alarm', icon: 'warning-outline', text };
+    return {
+      tone: 'alarm',
+      icon: 'warning-outline',
+      text,
+      retry: () => void matchStore.save(match.id),
+    };
   }
   if (problem) {
     const verdict = problem.kind === 'disputed' ? 'Disputed' : 'Refused';
+    const text = `${verdict}: ${problem.reason} · ${saved}. Tap to try again.`;
     return {
       tone: 'warning',
       icon: 'alert-circle-outline',
-      text: `${verdict}: ${problem.reason} · ${saved}`,
+      text,
+      retry: () => uploadQueue.retry(match.id),
     };
   }
   if (!online)
@@ -58,7 +67,7 @@ function noticeFor(
 export function SavingBanner({ match }: { match: PhoneMatch }): ReactNode {
   const circumstances = useCircumstances(match.id);
   useUnloadWarning(circumstances.unsaved);
-  const { tone, icon, text } = noticeFor(match, circumstances);
+  const { tone, icon, text, retry } = noticeFor(match, circumstances);
   const { color, backgroundColor } = TONES[tone];
   const line = (
     <View testID="saving-banner" style={[styles.banner, { backgroundColor }]}>
@@ -68,10 +77,10 @@ export function SavingBanner({ match }: { match: PhoneMatch }): ReactNode {
       </Text>
     </View>
   );
-  if (!circumstances.unsaved) return line;
+  if (!retry) return line;
   return (
     <View role="alert">
-      <Tappable onPress={() => void matchStore.save(match.id)}>{line}</Tappable>
+      <Tappable onPress={retry}>{line}</Tappable>
     </View>
   );
 }
@@ -82,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    flexGrow: 1,
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },

@@ -1,5 +1,6 @@
 import { PLAYER_KEYS, type PlayerNames } from '@squash/core/scoring/format';
 import type { SheetMark } from '@squash/core/scoring/scoreSheet';
+import { shortNames } from '@squash/core/scoring/shortNames';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Text } from '../../components/Text';
@@ -61,7 +62,7 @@ export function SheetLine({ marks, names }: { marks: SheetMark[]; names: PlayerN
             allowFontScaling={false}
             style={styles.name}
           >
-            {names[player]}
+            {shortNames(names)[player]}
           </Text>
         ))}
       </View>

@@ -92,6 +92,15 @@ it('goes past a match that hangs, is refused or is disputed', async () => {
   ]);
 });
 
+it('takes no other 200 as proof that the server has the match', async () => {
+  const { store, queue, finish, shown } = phone();
+  queue.connect({ userId: 'me', send: async () => '<html>Sign in to the Wi-Fi</html>' });
+  finish('one');
+  await seconds(5);
+  expect(shown('one').kind).toBe('saved');
+  expect(store.get('one')?.receipt.revision).toBe(0);
+});
+
 it('starts again when the server has lost the match', async () => {
   const lost = jest.fn().mockImplementationOnce(() => refusal(404));
   const { finish, requests } = phone((_, step) => (step === 'finalise' ? lost() : undefined));

@@ -93,8 +93,11 @@ export class UploadQueue {
       if (this.uploader !== uploader) return;
       this.heardAt.set(id, this.now());
       // A failed look changes nothing: the last known state stays.
-      const reply = await uploader.send(matchesApi.read, { params: { id } }).catch(() => null);
-      if (reply) this.store.editReceipt(id, newsIn(reply));
+      const news = await uploader
+        .send(matchesApi.read, { params: { id } })
+        .then(newsIn)
+        .catch(() => null);
+      if (news) this.store.editReceipt(id, news);
     }
   }
 
@@ -162,7 +165,12 @@ export class UploadQueue {
 
   private noteFailure({ id, revision, receipt }: PhoneMatch, error: unknown): void {
     // An expired session is no verdict on the match, which waits for its owner to sign in again.
-    if (!(error instanceof ApiError) || error.retryable || error.status === 401) {
+    if (
+      !(error instanceof ApiError) ||
+      error.retryable ||
+      error.status === 401 ||
+      error.status === 408
+    ) {
       const failures = this.setbacks.get(id)?.failures ?? 0;
       const wait = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
       this.setbacks.set(id, { failures: failures + 1, retryAt: this.now() + wait });

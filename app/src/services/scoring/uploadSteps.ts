@@ -1,6 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointReply } from '@squash/core/api/endpoint';
 import { matchesApi } from '@squash/core/matches/api';
-import type { Match, PlayerChoice } from '@squash/core/matches/match';
+import { match as matchReply, type PlayerChoice } from '@squash/core/matches/match';
 import { MAX_EVENTS_PER_UPLOAD } from '@squash/core/scoring/events';
 import type { CourtPlayer, PhoneMatch, Receipt } from './phoneMatch';
 
@@ -24,10 +24,10 @@ export function nextStep(match: PhoneMatch): UploadStep | null {
   return match.leftUnfinished && receipt.status === 'live' ? 'leave' : null;
 }
 
-export const newsIn = ({ status, ratingChange }: Match): Partial<Receipt> => ({
-  status,
-  ratingChange,
-});
+const news = matchReply.pick({ status: true, ratingChange: true });
+
+/** Throws on a reply that is not a match, such as the sign-in page of a club's Wi-Fi. */
+export const newsIn = (reply: unknown): Partial<Receipt> => news.parse(reply);
 
 const choiceOf = ({ userId, name }: CourtPlayer): PlayerChoice => (userId ? { userId } : { name });
 
