@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   slug: 'squash-social',
   scheme: 'squashsocial',
   version: '0.1.0',
-  orientation: 'portrait',
+  orientation: 'default',
   icon: './assets/icon.png',
   backgroundColor: PAGE_COLOUR,
   ios: { bundleIdentifier: APP_ID },

@@ -20,7 +20,7 @@ test('acceptance 1: a new profile takes 3 home clubs and refuses a 4th', async (
   await button(page, 'Sign in or join').click();
   await signIn(page, `${randomUUID()}@example.com`);
 
-  await page.getByLabel('Name').fill('Nandini Joshi');
+  await page.getByLabel('Name', { exact: true }).fill('Nandini Joshi');
   await button(page, /^City/).click();
   await page.getByLabel('Search cities').fill('Poona');
   await page.getByRole('radio', { name: 'Pune', exact: true }).click();
@@ -38,7 +38,7 @@ test('acceptance 1: a new profile takes 3 home clubs and refuses a 4th', async (
   await button(page, 'Save and continue').click();
 
   await expect(page.getByText('Pune · rating 1,500')).toBeVisible();
-  await expect(page).toHaveURL(/\/app\/?$/);
+  await expect(page).toHaveURL(/\/app\/$/);
   await page.reload();
   await tab(page, 'Me').click();
   await expect(
@@ -81,7 +81,7 @@ test('the sample staff account reaches the staff tools', async ({ openAs }) => {
 });
 
 test('a photo that fails to upload is kept and can be sent again', async ({ openAs, server }) => {
-  const player = await server.newPlayer();
+  const player = await server.newPlayer('Nandini Joshi');
   const page = await openAs(player, '/me/edit');
   const buffer = await sharp({
     create: { width: 2400, height: 1800, channels: 3, background: 'teal' },
@@ -103,9 +103,9 @@ test('a photo that fails to upload is kept and can be sent again', async ({ open
 });
 
 test('an edit is not lost to a stray Back or a failed save', async ({ openAs, server }) => {
-  const page = await openAs(await server.newPlayer(), '/me');
+  const page = await openAs(await server.newPlayer('Nandini Joshi'), '/me');
   await button(page, 'Edit profile').click();
-  await page.getByLabel('Name').fill('Renamed Player');
+  await page.getByLabel('Name', { exact: true }).fill('Renamed Player');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await page.goBack();
@@ -114,7 +114,7 @@ test('an edit is not lost to a stray Back or a failed save', async ({ openAs, se
   await page.context().setOffline(true);
   await button(page, 'Save profile').click();
   await expect(page.getByText(/Cannot reach the server/)).toBeVisible();
-  await expect(page.getByLabel('Name')).toHaveValue('Renamed Player');
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Renamed Player');
 
   await page.context().setOffline(false);
   await button(page, 'Save profile').click();
@@ -122,18 +122,22 @@ test('an edit is not lost to a stray Back or a failed save', async ({ openAs, se
 });
 
 test('with no network the app reloads signed in, at any address', async ({ openAs, server }) => {
-  const player = await server.newPlayer();
-  const { name } = await player.call(accountsApi.me);
+  const player = await server.newPlayer('Nandini Joshi');
   const page = await openAs(player);
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
   await page.context().setOffline(true);
   await page.goto('/app/me/edit');
-  await expect(page.getByLabel('Name')).toHaveValue(name);
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue(player.name);
+
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/\/app\/$/);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: player.name })).toBeVisible();
 });
 
 test('signing out revokes the session and leaves nothing personal', async ({ openAs, server }) => {
-  const player = await server.newPlayer();
+  const player = await server.newPlayer('Nandini Joshi');
   const page = await openAs(player, '/me');
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();

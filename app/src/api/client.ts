@@ -29,8 +29,10 @@ export const http = axios.create({ baseURL: serverAddress });
 
 function explain({ response, code }: AxiosError<{ message?: string } | null>): ApiError {
   if (response) {
-    const refusal = response.status < 500 ? response.data?.message : undefined;
-    return new ApiError(response.status, refusal ?? 'The server had a problem. Try again.');
+    return new ApiError(
+      response.status,
+      response.data?.message ?? 'The server had a problem. Try again.',
+    );
   }
   const timedOut = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
   return new ApiError(

@@ -16,8 +16,9 @@ import type { z } from 'zod';
 import type { ApiError } from './ApiError';
 import { callApi, type CallInput, type CallOptions } from './client';
 import { credentials } from './credentials';
-import { EVERYONE, persisterFor, refreshQueries } from './queryClient';
+import { EVERYONE, refreshQueries } from './queryClient';
 import { useStore } from './store';
+import { GUEST, persisterFor } from './storedReplies';
 
 export type ApiQuery<E extends Endpoint> = UseQueryResult<EndpointReply<E>, ApiError>;
 export type ApiMutation<E extends Endpoint> = UseMutationResult<
@@ -51,7 +52,7 @@ export function queryKeyOf<E extends Endpoint>(
   input: CallInput<E>,
   userId: string | undefined = credentials.get()?.userId,
 ): QueryKey {
-  const reader = endpoint.access === 'public' ? EVERYONE : (userId ?? 'guest');
+  const reader = endpoint.access === 'public' ? EVERYONE : (userId ?? GUEST);
   return [reader, endpoint.path, endpointUrl(endpoint, input as { query?: unknown })];
 }
 

@@ -1,0 +1,36 @@
+import type { Endpoint } from '@squash/core/api/endpoint';
+import { QueryClient } from '@tanstack/react-query';
+import { ApiError } from './ApiError';
+import { isOnline } from './online';
+import { forgetStoredPersonalReplies } from './storedReplies';
+
+export { persisterFor } from './storedReplies';
+
+/** First part of the key of a reply that is the same for everyone. Others start with the caller. */
+export const EVERYONE = 'everyone';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // By default a call waits for a network, which shows as a spinner that never ends.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) =>
+        failures < 1 && isOnline() && error instanceof ApiError && error.retryable,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Loads the given endpoints again, or everything on screen. */
+export const refreshQueries = (endpoints?: Endpoint[]): Promise<void> =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => endpoints?.some(({ path }) => path === queryKey[1]) ?? true,
+  });
+
+/** Drops one account's cached replies. Whatever else the phone keeps, such as matches, stays. */
+export async function forgetPersonalReplies(userId: string): Promise<void> {
+  queryClient.removeQueries({ queryKey: [userId] });
+  queryClient.getMutationCache().clear();
+  await forgetStoredPersonalReplies();
+}

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { serverAddress } from '../api/serverAddress';
 import type { AreaRoutes } from './areaRoutes';
@@ -20,6 +20,9 @@ export function linkingFor(areas: AreaRoutes[]): LinkingOptions<StackParams> {
   const screens = areas.flatMap((area) => Object.entries(area.screens ?? {}));
   return {
     prefixes: ['squashsocial://', `${serverAddress}/app`],
+    // Home keeps its slash: `/app` is outside the service worker's scope, and fails offline.
+    getPathFromState: (state, config) =>
+      getPathFromState(state, config).replace(/^\/app$/, '/app/'),
     config: {
       path: BASE_PATH.slice(1) || undefined,
       initialRouteName: 'Tabs',
