@@ -257,7 +257,7 @@ CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> stat
 CREATE UNIQUE INDEX "one_move_per_match" ON "rating_ledger" USING btree ("match_id","user_id") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
 CREATE INDEX "standing_moves" ON "rating_ledger" USING btree ("user_id","position") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
 CREATE INDEX "tournament_changes_tournament_id_position_index" ON "tournament_changes" USING btree ("tournament_id","position");--> statement-breakpoint
-CREATE INDEX "tournaments_revision_index" ON "tournaments" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "tournaments_revision_id_index" ON "tournaments" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "watches_tournament_id_index" ON "watches" USING btree ("tournament_id");--> statement-breakpoint
 CREATE INDEX "clubs_city_key_name_id_index" ON "clubs" USING btree ("city_key","name","id");--> statement-breakpoint
 CREATE INDEX "clubs_name_id_index" ON "clubs" USING btree ("name","id");

@@ -74,15 +74,20 @@ const OTHER_NAMES: Record<string, string[]> = {
 /** Letters whose accent is part of the character, so that Unicode does not split it off. */
 const PLAIN_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae' };
 
+/** Most names are like this, and need none of the slower steps. */
+const PLAIN_WORDS = /^\w+( \w+)*$/;
+
 /** Text as it is compared: no case, accents or punctuation. */
-export const foldText = (text: string): string =>
-  text
+export function foldText(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f.'‘’]/g, '')
     .replace(/[łøđıßæ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[\s,()/–—-]+/g, ' ')
     .trim();
+}
 
 const currentNames = new Map(
   Object.entries(OTHER_NAMES).flatMap(([current, others]) =>
@@ -94,7 +99,11 @@ const currentNames = new Map(
 export const currentCityName = (name: string): string => currentNames.get(foldText(name)) ?? name;
 
 /** Equal for every way of writing one city: "BOMBAY", "Mumbai", "Mumbaï". */
-export const cityKey = (name: string): string => foldText(currentCityName(name));
+export function cityKey(name: string): string {
+  const key = foldText(name);
+  const current = currentNames.get(key);
+  return current ? foldText(current) : key;
+}
 
 /** Tells whether a city key has a word, or had a name, that starts with what was typed. */
 export function citySearch(typed: string): (key: string) => boolean {

@@ -1,9 +1,7 @@
-import { gt } from 'drizzle-orm';
-import { toListing } from '@squash/core/tournaments/filter';
+import { type Listing, toListing } from '@squash/core/tournaments/filter';
 import { type Context, perServer } from '../platform/context';
 import { CalendarIndex } from './calendarIndex';
-import { toStored } from './lookup';
-import { tournaments } from './tables';
+import { rowsWrittenAfter, toStored } from './lookup';
 
 const CALENDAR_CHANGED = 'calendar';
 
@@ -22,17 +20,17 @@ export const editCount = (context: Context, id: string): number =>
 /** Reads the rows written since the copy was made. Not for a transaction that has written any. */
 export async function refreshCalendar(context: Context): Promise<void> {
   const copy = copyOf(context);
-  const rows = await context.db
-    .select()
-    .from(tournaments)
-    .where(gt(tournaments.revision, copy.revision));
+  const read: { listing: Listing; edits: number; revision: number }[] = [];
+  for await (const row of rowsWrittenAfter(context, copy.revision)) {
+    read.push({ listing: toListing(toStored(row)), edits: row.edits, revision: row.revision });
+  }
   // A refresh that started later may have finished first.
-  const news = rows.filter((row) => row.revision > copy.revision);
+  const news = read.filter(({ revision }) => revision > copy.revision);
   if (news.length === 0) return;
-  copy.index = copy.index.with(news.map((row) => toListing(toStored(row))));
-  for (const { id, edits, revision } of news) {
-    copy.edits.set(id, edits);
-    copy.revision = Math.max(copy.revision, revision);
+  copy.index = copy.index.with(news.map(({ listing }) => listing));
+  for (const { listing, edits, revision } of news) {
+    copy.edits.set(listing.tournament.id, edits);
+    copy.revision = revision;
   }
 }
 

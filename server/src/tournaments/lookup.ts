@@ -1,4 +1,4 @@
-import { desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import { withStatus } from '@squash/core/tournaments/status';
 import type {
   StoredTournament,
@@ -11,6 +11,7 @@ import { inBatches } from '../platform/sql';
 import { tournamentChanges, type TournamentRow, tournaments } from './tables';
 
 const CHANGES_SHOWN = 50;
+const ROWS_PER_READ = 1000;
 
 /** Names each field, because the list sends this as it is, with no schema to strip it. */
 export const toStored = (row: TournamentRow): StoredTournament => ({
@@ -75,10 +76,34 @@ export async function readTournamentWithHistory(
   };
 }
 
+/** In order of writing, a little at a time to spare memory. A row written meanwhile comes again. */
+export async function* rowsWrittenAfter(
+  { db }: Context,
+  revision: number,
+): AsyncGenerator<TournamentRow> {
+  let rows: TournamentRow[] = [];
+  do {
+    const last = rows.at(-1);
+    const unread =
+      last && sql`(${tournaments.revision}, ${tournaments.id}) > (${last.revision}, ${last.id})`;
+    rows = await db
+      .select()
+      .from(tournaments)
+      .where(unread ?? gt(tournaments.revision, revision))
+      .orderBy(tournaments.revision, tournaments.id)
+      .limit(ROWS_PER_READ);
+    yield* rows;
+  } while (rows.length === ROWS_PER_READ);
+}
+
+type FederationTournament = StoredTournament & { externalId: string | null };
+
 /** Everything that an imported row might be. */
-export async function federationTournaments({
-  db,
-}: Context): Promise<(StoredTournament & { externalId: string | null })[]> {
-  const rows = await db.select().from(tournaments).where(eq(tournaments.source, 'federation'));
-  return rows.map((row) => Object.assign(toStored(row), { externalId: row.externalId }));
+export async function federationTournaments(context: Context): Promise<FederationTournament[]> {
+  const known = new Map<string, FederationTournament>();
+  for await (const row of rowsWrittenAfter(context, 0)) {
+    if (row.source === 'federation')
+      known.set(row.id, Object.assign(toStored(row), { externalId: row.externalId }));
+  }
+  return [...known.values()];
 }

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { eq, getTableColumns, max, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { eq, max } from 'drizzle-orm';
 import { changesBetween } from '@squash/core/tournaments/changes';
 import type { TournamentFacts } from '@squash/core/tournaments/tournament';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
-import { inBatches, only, takeTurn } from '../platform/sql';
+import { only, takeTurn } from '../platform/sql';
 import { announceCalendarChange } from './calendarCopy';
 import { type Edit, followUpEdits } from './edits';
 import { tournamentRows } from './lookup';
 import { momentsOf } from './moments';
 import { type TournamentRow, tournaments } from './tables';
+import { writeRows } from './writeRows';
 
 export interface TournamentEntry {
   /** The tournament to update. Without it, a new one is made. */
@@ -26,12 +26,6 @@ export type Origin = Pick<TournamentRow, 'source' | 'organiserId' | 'sample'> & 
 };
 
 const FEDERATION: Origin = { source: 'federation', organiserId: null, sample: false };
-
-const OVERWRITE = Object.fromEntries(
-  Object.keys(getTableColumns(tournaments))
-    .filter((key) => key !== 'id')
-    .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
-);
 
 /** A transaction during which nothing else, on any server, writes to the calendar. */
 export const changeCalendar = <Result>(
@@ -94,12 +88,7 @@ export const saveTournaments = (
     const ids = entries.map((entry) =>
       entry.id ? update(found(stored.get(entry.id), 'Tournament'), entry) : create(entry),
     );
-    for (const batch of inBatches([...written.values()])) {
-      await context.db
-        .insert(tournaments)
-        .values(batch)
-        .onConflictDoUpdate({ target: tournaments.id, set: OVERWRITE });
-    }
+    await writeRows(context, [...written.values()]);
     await followUpEdits(context, edits);
     if (written.size > 0) announceCalendarChange(context);
     return ids;

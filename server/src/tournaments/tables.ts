@@ -55,7 +55,7 @@ export const tournaments = pgTable(
     updatedAt: instantColumn().notNull(),
   },
   (tournament) => [
-    index().on(tournament.revision),
+    index().on(tournament.revision, tournament.id),
     check('tournament_runs_forwards', sql`${tournament.startDate} <= ${tournament.endDate}`),
   ],
 );
