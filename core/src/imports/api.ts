@@ -46,7 +46,7 @@ export const importReport = z.object({
   /** Rows that are not imported. */
   problems: z.array(rowNote),
   /** Rows that are imported, but deserve a look. */
-  warnings: z.array(rowNote),
+  warnings: z.array(rowNote.extend({ title: z.string().optional() })),
   /** Titles, footnotes and other rows that hold no record. */
   passedOver: z.array(rowNote),
   unreadColumns: z.array(z.string()),

@@ -31,7 +31,7 @@ const SECTIONS: [SectionName, string, string][] = [
 function linesOf(report: ImportReport, name: SectionName): ReportLine[] {
   const notes = report[name];
   return Array.isArray(notes)
-    ? notes.map(({ row, message }) => ({ row, text: message, changes: [] }))
+    ? notes.map(({ message, ...note }) => ({ ...note, text: message, changes: [] }))
     : report.rows
         .filter(({ outcome }) => outcome === name)
         .map(({ row, title, detail, changes }) => ({ row, title, text: detail, changes }));

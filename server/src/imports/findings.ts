@@ -23,6 +23,7 @@ export class Findings {
   private readonly problems: RowNote[] = [];
   private readonly warnings: [RowPlace, string][] = [];
   private readonly passedOver: RowNote[] = [];
+  private readonly titles = new Map<RowPlace, string>();
   private readonly refused = new Set<RowPlace>();
   private readonly unreadColumns = new Set<string>();
 
@@ -46,13 +47,13 @@ export class Findings {
   }
 
   created(row: RowPlace, summary: RowSummary): void {
-    this.list({ row: row.number, outcome: 'created', ...summary, changes: [] });
+    this.list(row, { outcome: 'created', ...summary, changes: [] });
   }
 
   /** The row was imported before. With no changes it counts as unchanged. */
   matched(row: RowPlace, summary: RowSummary, changes: ListedRow['changes']): void {
     const outcome = changes.length > 0 ? 'updated' : 'unchanged';
-    this.list({ row: row.number, outcome, ...summary, changes });
+    this.list(row, { outcome, ...summary, changes });
   }
 
   report(committed: boolean): ImportReport {
@@ -63,7 +64,7 @@ export class Findings {
       problems: this.problems.toSorted(byRow),
       warnings: this.warnings
         .filter(([row]) => !this.refused.has(row))
-        .map(([row, message]) => noteOn(row, message))
+        .map(([row, message]) => ({ ...noteOn(row, message), title: this.titles.get(row) }))
         .sort(byRow),
       passedOver: this.passedOver,
       unreadColumns: [...this.unreadColumns].slice(0, MAX_UNREAD_COLUMNS),
@@ -71,8 +72,9 @@ export class Findings {
     };
   }
 
-  private list(row: ListedRow): void {
-    this.counts[row.outcome] += 1;
-    if (this.counts[row.outcome] <= MAX_LISTED_ROWS) this.listed.push(row);
+  private list(row: RowPlace, found: Omit<ListedRow, 'row'>): void {
+    this.titles.set(row, found.title);
+    const count = (this.counts[found.outcome] += 1);
+    if (count <= MAX_LISTED_ROWS) this.listed.push({ row: row.number, ...found });
   }
 }

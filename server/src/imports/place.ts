@@ -8,6 +8,7 @@ import {
   findWellKnownCity,
   isRegion,
 } from '../places/cities';
+import { remembering } from './remembering';
 
 export interface PlaceCells {
   city?: string;
@@ -143,3 +144,10 @@ export function readPlace(cells: PlaceCells, usualCountry: string): Place {
   else if (!city && typed) place.warnings.push(`${quoted(typed)} names no city, so none is set`);
   return place;
 }
+
+/** `readPlace` for the rows of one file. */
+export const placeReader = (usualCountry: string): ((cells: PlaceCells) => Readonly<Place>) =>
+  remembering(
+    (cells: PlaceCells) => readPlace(cells, usualCountry),
+    ({ city, venue, country }) => JSON.stringify([city, venue, country]),
+  );

@@ -70,7 +70,7 @@ function Report({ request, report }: ReviewedImport): ReactNode {
       <HeadlineCard overline={IMPORT_KIND_FACTS[request.kind].label} title={headlineOf(report)}>
         <Text tone="quiet">{request.file.name}</Text>
         <Text role="status" variant="strong">
-          {reportTotals(report)}
+          {reportTotals(report).replace(/(\d) /g, '$1\u00a0')}
         </Text>
         {report.unreadColumns.length > 0 && (
           <Text variant="small" tone="quiet">

@@ -29,9 +29,7 @@ export function ReportRow({
         <Pill mono label={`Row ${line.row}`} tone={TONES[section]} />
         <Column grow gap="xs">
           {line.title ? <Text variant="strong">{line.title}</Text> : null}
-          <Text variant={line.title ? 'small' : 'body'} tone={line.title ? 'quiet' : 'text'}>
-            {line.text}
-          </Text>
+          <Text tone={line.title ? 'quiet' : 'text'}>{line.text}</Text>
           {line.changes.map(({ label, from, to }) => (
             <Text key={label} aria-label={`${label}: was ${from}, now ${to}`}>
               <Text variant="label" tone="accent">{`${label}: `}</Text>

@@ -106,8 +106,9 @@ function ImportForm({ offered, preset }: ImportFormProps): ReactNode {
       <Card>
         <Text variant="label">Columns that are read</Text>
         <Text variant="small" tone="quiet">
-          {offered.find((one) => one.kind === kind)?.columns.join(', ')}. Their usual other names
-          work too, in any order. Nothing is saved until you have seen the preview.
+          {offered.find((one) => one.kind === kind)?.columns.join(', ')}. You need not have them
+          all, and their usual other names work too. Nothing is saved until you have seen the
+          preview.
         </Text>
       </Card>
     </FormPage>

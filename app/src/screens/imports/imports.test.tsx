@@ -1,6 +1,6 @@
 import { importsApi } from '@squash/core/imports/api';
 import { tournamentsApi } from '@squash/core/tournaments/api';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { fakeApi, noConnection, refusal } from '../../testing/fakeApi';
 import { aUser, renderApp } from '../../testing/render';
@@ -50,8 +50,8 @@ async function open(path = '/staff/import') {
 
 async function chooseFile(size = 100) {
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///a.csv', name: 'a.csv', size }] });
-  await press('File: Choose a file');
-  await screen.findByText('a.csv');
+  const chooser = await screen.findByRole('button', { name: 'File: Choose a file' });
+  await act(async () => fireEvent.press(chooser));
 }
 
 test('a file is previewed, and a failed commit can be tried again', async () => {

@@ -9,7 +9,7 @@ export const calendarImporter: Importer<CalendarField> = {
   kind: 'calendar',
   columns: calendarColumns,
   async plan(context, { table, options, findings }) {
-    const calendar = readCalendar(table, options, findings);
+    const calendar = await readCalendar(table, options, findings);
     // A commit holds the calendar's lock from this read on, so no edit by hand slips between.
     const stored = await (options.commit
       ? changeCalendar(context, federationTournaments)

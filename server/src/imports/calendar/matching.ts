@@ -24,8 +24,11 @@ export const identityOf = (facts: StatedFacts, id: string | null): Identity => (
   details: `${facts.categories ?? ''}|${nameKey(facts.venue ?? '')}`,
 });
 
-export const wholeKey = ({ name, city, start, end, details }: Identity): string =>
-  `${name}|${city}|${start}|${end}|${details}`;
+export const occasionKey = ({ name, city, start, end }: Identity): string =>
+  `${name}|${city}|${start}|${end}`;
+
+export const wholeKey = (identity: Identity): string =>
+  `${occasionKey(identity)}|${identity.details}`;
 
 interface Rule {
   keyOf: (identity: Identity) => string | null;
@@ -37,7 +40,7 @@ interface Rule {
 const RULES: Rule[] = [
   { keyOf: ({ id }) => id },
   { keyOf: wholeKey },
-  { keyOf: ({ name, city, start, end }) => `${name}|${city}|${start}|${end}` },
+  { keyOf: occasionKey },
   {
     keyOf: ({ name, city, start }) => `${name}|${city}|${start.slice(0, 4)}`,
     needsCertainty: true,

@@ -10,6 +10,7 @@ import {
   identityOf,
   lookAlikeFinder,
   matchTournaments,
+  occasionKey,
   wholeKey,
   type KnownTournament,
 } from './matching';
@@ -35,13 +36,22 @@ const NOTHING_ANNOUNCED = {
 
 function withoutRepeats(listed: ListedTournament[], findings: Findings): ListedTournament[] {
   const firstRows = new Map<string, number>();
-  return listed.filter(({ row, facts, externalId }) => {
-    const key = externalId === null ? wholeKey(identityOf(facts, null)) : `id ${externalId}`;
+  const rowBefore = (key: string, number: number): number | undefined => {
     const first = firstRows.get(key);
-    if (first === undefined) firstRows.set(key, row.number);
-    else if (externalId === null) findings.problem(row, `This row repeats row ${first}`);
-    else findings.problem(row, `The ID ${quoted(externalId)} is already on row ${first}`);
-    return first === undefined;
+    if (first === undefined) firstRows.set(key, number);
+    return first;
+  };
+  return listed.filter(({ row, facts, externalId }) => {
+    const identity = identityOf(facts, externalId);
+    const repeated = rowBefore(externalId ? `id ${externalId}` : wholeKey(identity), row.number);
+    if (repeated) {
+      const what = externalId ? `The ID ${quoted(externalId)}` : 'This row';
+      findings.problem(row, `${what} repeats row ${repeated}`);
+      return false;
+    }
+    const twin = rowBefore(occasionKey(identity), row.number);
+    if (twin) findings.warning(row, `Row ${twin} has the same name, city and dates. Both are kept`);
+    return true;
   });
 }
 

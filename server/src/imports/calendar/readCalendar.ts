@@ -1,10 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ImportOptions } from '@squash/core/imports/api';
+import { parseCategories } from '@squash/core/imports/cells/categories';
 import { readDateCell } from '@squash/core/imports/cells/dateParts';
 import { splitMarks } from '@squash/core/imports/cells/remarks';
 import { Unreadable, isUnknown, nameKey, quoted } from '@squash/core/imports/cells/text';
 import { draftFields, type TournamentFacts } from '@squash/core/tournaments/tournament';
 import type { Findings } from '../findings';
-import { readPlace } from '../place';
+import { placeReader } from '../place';
+import { remembering } from '../remembering';
 import type { Table } from '../reader/table';
 import type { CalendarField, CalendarRow } from './columns';
 import {
@@ -34,14 +37,21 @@ export interface ReadCalendar {
   unreadNames: Set<string>;
 }
 
-const LONGEST_CELL = 2000;
+interface Readers {
+  season: Season;
+  placeOf: ReturnType<typeof placeReader>;
+  categoriesOf: typeof parseCategories;
+}
+
+const ROWS_BETWEEN_PAUSES = 250;
 const LONGEST_ID = 100;
 const MOST_CELLS_IN_A_FOOTNOTE = 2;
 
-/** Without the stars and daggers that point to a footnote. */
+/** Stars and daggers that point to a footnote. The one in "Open 3★" is a level, and stays. */
+const FOOTNOTE_MARKS = /^[★☆*†‡ ]+|(?<!\b\d|[★☆*†‡ ])[★☆*†‡ ]+$/g;
+
 const nameIn = ({ cells }: CalendarRow): string =>
-  splitMarks((cells.name ?? '').replace(/^[★☆*†‡ ]+|(?<![\d★☆*†‡ ])[★☆*†‡ ]+$| [★☆*†‡ ]+$/g, ''))
-    .text;
+  splitMarks((cells.name ?? '').replace(FOOTNOTE_MARKS, '')).text;
 
 function isFootnote(row: CalendarRow): boolean {
   const { name, dates, start } = row.cells;
@@ -58,8 +68,7 @@ function hasSerialIds(rows: CalendarRow[]): boolean {
 
 function readRow(
   row: CalendarRow,
-  season: Season,
-  country: string,
+  { season, placeOf, categoriesOf }: Readers,
   findings: Findings,
 ): Omit<ListedTournament, 'externalId'> | Unreadable {
   const warn = (message: string): void => findings.warning(row, message);
@@ -71,8 +80,9 @@ function readRow(
   if (badName) return new Unreadable(badName.message);
   if (dates instanceof Unreadable) return dates;
 
-  const { city, venue, countryCode, countryStated, warnings } = readPlace(cells, country);
+  const { city, venue, countryCode, countryStated, warnings } = placeOf(cells);
   warnings.forEach(warn);
+  if (city === null && !cells.city && !cells.venue) warn('No city is given');
   const facts = {
     name,
     startDate: dates.start,
@@ -80,7 +90,7 @@ function readRow(
     countryCode,
     city: optionalFact('city', city, warn),
     venue: optionalFact('venue', venue, warn),
-    ...readCategoriesAndLevel(cells, warn),
+    ...readCategoriesAndLevel(cells, categoriesOf, warn),
     ...readEntryDays(cells, dates.start, season.order, warn),
     ...readEntryTerms(cells, countryCode, warn),
     ...readStatus(cells, warn),
@@ -89,27 +99,30 @@ function readRow(
 }
 
 /** Every row becomes a tournament, a problem or a line under "passed over", unless it is a month. */
-export function readCalendar(
+export async function readCalendar(
   table: Table<CalendarField>,
   { country, year }: Pick<ImportOptions, 'country' | 'year'>,
   findings: Findings,
-): ReadCalendar {
-  for (const { cells } of table.rows) {
-    for (const field of Object.keys(cells) as CalendarField[]) {
-      cells[field] = cells[field]?.slice(0, LONGEST_CELL);
-    }
-  }
+): Promise<ReadCalendar> {
   const season = new Season(table, year);
   const serialIds = hasSerialIds(table.rows);
   const read: ReadCalendar = { tournaments: [], unreadNames: new Set() };
 
-  for (const row of table.rows) {
+  const readers = {
+    season,
+    placeOf: placeReader(country),
+    categoriesOf: remembering(parseCategories),
+  };
+
+  for (const [index, row] of table.rows.entries()) {
+    // A long file must not keep the server from its other callers.
+    if (index % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
     if (season.readHeading(row)) continue;
     if (isFootnote(row)) {
       findings.passOver(row, `${quoted(row.filled.join(', '))} has no tournament name or dates`);
       continue;
     }
-    const tournament = readRow(row, season, country, findings);
+    const tournament = readRow(row, readers, findings);
     if (tournament instanceof Unreadable) {
       findings.problem(row, tournament.message);
       read.unreadNames.add(nameKey(nameIn(row)));

@@ -1,4 +1,4 @@
-import { parseCategories } from '@squash/core/imports/cells/categories';
+import type { CategoriesRead } from '@squash/core/imports/cells/categories';
 import { parseDeadline, findStatedDeadline } from '@squash/core/imports/cells/deadline';
 import type { DateOrder } from '@squash/core/imports/cells/dates';
 import {
@@ -54,7 +54,11 @@ export function readEntryDays(
   return { entryOpen: optionalFact('entryOpen', cells.entryOpen, warn, parse), entryClose };
 }
 
-export function readCategoriesAndLevel(cells: Cells, warn: Warn): Stated<'categories' | 'level'> {
+export function readCategoriesAndLevel(
+  cells: Cells,
+  categoriesOf: (cell: string) => CategoriesRead,
+  warn: Warn,
+): Stated<'categories' | 'level'> {
   const { categories: cell } = cells;
   // Some federations head the star rating "Category".
   if (cell && cells.level === undefined && readStars(cell) !== undefined) {
@@ -65,7 +69,7 @@ export function readCategoriesAndLevel(cells: Cells, warn: Warn): Stated<'catego
   if (cell === undefined) return { level };
   if (isUnknown(cell)) return { level, categories: [] };
 
-  const { categories, unknown } = parseCategories(cell);
+  const { categories, unknown } = categoriesOf(cell);
   if (unknown.length === 0) return { level, categories };
   warn(`Category not understood, and left out: ${unknown.map(quoted).join(', ')}`);
   return { level, categories: categories.length > 0 ? categories : undefined };

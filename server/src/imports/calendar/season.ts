@@ -27,6 +27,7 @@ const LONGEST_USUAL_DAYS = 31;
 const INDIAN_MIDNIGHT_IN_UTC = /T18:30(?::00(?:\.0+)?)?Z$/;
 
 const known = (cell = ''): string => {
+  if (cell === '') return '';
   const { text } = splitMarks(cell);
   return isUnknown(text) ? '' : text;
 };

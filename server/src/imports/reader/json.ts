@@ -10,7 +10,8 @@ const MAX_DEPTH = 4;
 const isObject = (value: unknown): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-export const isJson = (text: string): boolean => /^\s*(?:\{|\[\s*[[{\]])/.test(text);
+export const isJson = (text: string): boolean =>
+  /^\s*(?:\/\/.*\n\s*)?(?:\{|\[\s*[[{\]])/.test(text);
 
 /** The list itself, or the longest one inside a wrapper such as `{"data": […]}`. */
 function findList(value: unknown, depth = 0): unknown[] {
@@ -64,7 +65,9 @@ function parse(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    throw new UnreadableFile(`The file is not valid JSON: ${(cause as Error).message}`, { cause });
+    throw new UnreadableFile(`The file is not valid JSON: ${tidyCell((cause as Error).message)}`, {
+      cause,
+    });
   }
 }
 

@@ -7,6 +7,7 @@ export interface SheetRow {
 export interface Sheet {
   /** Set only where a workbook has several. */
   name?: string;
+  hidden?: boolean;
   rows: SheetRow[];
 }
 

@@ -101,6 +101,11 @@ describe('JSON', () => {
     ]);
   });
 
+  it('reads it inside the code fence of a chat', async () => {
+    const { rows } = await read('```json\n[{"Name": "Asha", "From": "Pune"}]\n```\n');
+    expect(rows).toEqual([{ number: 1, name: 'Asha', from: 'Pune' }]);
+  });
+
   it('gives a GeoJSON feature its properties and its centre', async () => {
     const feature = (coordinates: unknown) => ({
       type: 'Feature',
@@ -145,6 +150,30 @@ describe('workbooks', () => {
       { number: 2, name: 'Dev', from: '2027-10-01 18:30' },
     ]);
     expect(report.passedOver[0]?.message).toMatch(/^Sheet “Cover”/);
+  });
+
+  it('passes over a hidden sheet, and says so', async () => {
+    const listOf = (name: string) => [
+      ['Name', 'From'],
+      [name, 'Pune'],
+    ];
+    const parts = unzipSync(await workbookOf(['Draft', listOf('Dev')], ['Final', listOf('Asha')]));
+    const tabs = strFromU8(parts['xl/workbook.xml']!).replace('name="Draft"', '$& state="hidden"');
+    const { rows, report } = await read(zipSync({ ...parts, 'xl/workbook.xml': strToU8(tabs) }));
+    expect(rows.map(({ name }) => name)).toEqual(['Asha']);
+    expect(report.passedOver[0]?.message).toMatch(/“Draft”.*hidden/);
+  });
+
+  it('gives a merged cell to every row that it spans', async () => {
+    const merged = { value: 'Pune', rowSpan: 2 };
+    const body = [
+      ['Name', 'From'],
+      ['Asha', merged],
+      ['Dev', null],
+      ['Ira', null],
+    ];
+    const { rows } = await read(await workbookOf(['Cover', [['Read me']]], ['List', body]));
+    expect(rows.map(({ from }) => from)).toEqual(['Pune', 'Pune', '']);
   });
 
   it('refuses a small file that unpacks to something huge', async () => {

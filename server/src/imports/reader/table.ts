@@ -27,6 +27,10 @@ export interface Table<Field extends string> {
   headings: string[];
 }
 
+/** Longer than any fact may be, so a cut cell is still refused as too long. */
+const LONGEST_CELL = 4000;
+/** Around text copied from a chat. */
+const CODE_FENCE = /^```\w*\r?\n(.*)```\s*$/s;
 const DITTO = /^(?:-+ ?do ?-+|ditto|〃|["”]|same as above)$/i;
 
 function decode(bytes: Uint8Array): string {
@@ -68,7 +72,7 @@ function rowsUnder<Field extends string>(
     const filled = cells.filter(Boolean);
     const row: TableRow<Field> = { number, sheet: sheet.name, cells: {}, filled };
     for (const [field, at] of fields) {
-      const text = cells[at] ?? '';
+      const text = cells[at]?.slice(0, LONGEST_CELL) ?? '';
       row.cells[field] = DITTO.test(text) ? (rows.at(-1)?.cells[field] ?? '') : text;
     }
     if (cells.slice(headings.length).some(Boolean)) {
@@ -86,8 +90,11 @@ function fromSheets<Field extends string>(
   columns: Columns<Field>,
   findings: Findings,
 ): Table<Field> {
+  for (const { name } of sheets.filter(({ hidden }) => hidden)) {
+    findings.passOver({ number: 1, sheet: name }, 'This sheet is hidden, and was not read');
+  }
   const found = sheets
-    .filter(({ rows }) => rows.length > 0)
+    .filter(({ rows, hidden }) => rows.length > 0 && !hidden)
     .map((sheet) => ({ sheet, header: findHeader(sheet.rows, columns) }));
   const usable = found.filter(({ header }) => missingFields(header.layout, columns).length === 0);
   if (!found[0]) throw new UnreadableFile('The file is empty.');
@@ -128,7 +135,8 @@ function fromRecords<Field extends string>(
   noteUnread(header, findings);
   const rows = records.map((record, index) => {
     const cells: Cells<Field> = {};
-    for (const [field, at] of header.layout) cells[field] = record.get(headings[at] ?? '');
+    for (const [field, at] of header.layout)
+      cells[field] = record.get(headings[at] ?? '')?.slice(0, LONGEST_CELL);
     return { number: index + 1, cells, filled: [...record.values()].filter(Boolean) };
   });
   return { rows, headings };
@@ -142,7 +150,7 @@ export async function readTable<Field extends string>(
 ): Promise<Table<Field>> {
   if (bytes.length > MAX_IMPORT_BYTES) throw new UnreadableFile(TOO_LARGE);
   if (isWorkbook(bytes)) return fromSheets(await readSheets(bytes), columns, findings);
-  const text = decode(bytes);
+  const text = decode(bytes).replace(CODE_FENCE, '$1');
   return isJson(text)
     ? fromRecords(readRecords(text), columns, findings)
     : fromSheets([readDelimited(text, columns)], columns, findings);

@@ -2,6 +2,7 @@ import { tidyCell } from '@squash/core/imports/cells/text';
 import { MAX_IMPORT_ROWS, TOO_MANY_ROWS } from '@squash/core/imports/limits';
 import { Unzip, UnzipInflate } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
+import { columnNumber, fillMergedCells, tabsIn, type WorkbookParts } from './workbookXml';
 import { HEADER_SEARCH_ROWS, LAST_SHEET_ROW, UnreadableFile, type Sheet } from './sheet';
 
 const MAX_UNPACKED_MEGABYTES = 64;
@@ -17,17 +18,17 @@ export const isWorkbook = (bytes: Uint8Array): boolean =>
   Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
 
 /** Counts what really comes out, since the sizes that an archive declares can be wrong. */
-function unpackParts(bytes: Uint8Array): Uint8Array[][] {
-  const parts: Uint8Array[][] = [];
+function unpackParts(bytes: Uint8Array): WorkbookParts {
+  const parts: WorkbookParts = new Map();
   let unpacked = 0;
   const archive = new Unzip((file) => {
     if (!/\.(?:xml|rels)$/.test(file.name)) return;
     const chunks: Uint8Array[] = [];
-    parts.push(chunks);
-    file.ondata = (error, chunk) => {
+    file.ondata = (error, chunk, isLast) => {
       if (error) throw error;
       unpacked += chunk.length;
       chunks.push(chunk);
+      if (isLast) parts.set(file.name, Buffer.concat(chunks.splice(0)).toString());
     };
     file.start();
   });
@@ -43,13 +44,9 @@ function unpackParts(bytes: Uint8Array): Uint8Array[][] {
   return parts;
 }
 
-const columnNumber = (letters: string): number =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-
-function refuseIfHuge(bytes: Uint8Array): void {
+function refuseIfHuge(parts: WorkbookParts): void {
   let cells = 0;
-  for (const chunks of unpackParts(bytes)) {
-    const xml = Buffer.concat(chunks).toString('latin1');
+  for (const xml of parts.values()) {
     let [rows, columns, rowsWithEmpty] = [0, 0, 0];
     for (const [, row] of xml.matchAll(ROW_TAG))
       rowsWithEmpty = Math.max(rowsWithEmpty, Number(row));
@@ -82,14 +79,19 @@ const cellText = (value: unknown): string =>
 
 export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    refuseIfHuge(bytes);
-    const sheets = (await readWorkbook(Buffer.from(bytes))).filter(({ data }) => data.length > 0);
-    return sheets.map(({ sheet, data }) => ({
-      name: sheets.length > 1 ? tidyCell(sheet) : undefined,
-      rows: data
-        .map((cells, index) => ({ number: index + 1, cells: cells.map(cellText) }))
-        .filter(({ cells }) => cells.some(Boolean)),
-    }));
+    const parts = unpackParts(bytes);
+    refuseIfHuge(parts);
+    const tabs = tabsIn(parts);
+    const sheets = await readWorkbook(Buffer.from(bytes));
+    // A tab that holds only a chart has no data.
+    const named = sheets.filter(({ data }) => data?.length > 0).length > 1;
+    return sheets.map(({ sheet, data = [] }, index) => {
+      fillMergedCells(data, tabs[index]?.xml ?? '');
+      const rows = data
+        .map((cells, at) => ({ number: at + 1, cells: cells.map(cellText) }))
+        .filter(({ cells }) => cells.some(Boolean));
+      return { name: named ? tidyCell(sheet) : undefined, hidden: tabs[index]?.hidden, rows };
+    });
   } catch (cause) {
     if (cause instanceof UnreadableFile) throw cause;
     throw new UnreadableFile(
