@@ -49,7 +49,8 @@ export function useTournament(id: string): TournamentView {
 export const reloadTournament = (): Promise<void> =>
   refreshQueries([detail, tournamentsApi.season]);
 
-export const reloadWatched = (): Promise<void> => refreshQueries([reminders, outlook, detail]);
+export const reloadWatched = (): Promise<void> =>
+  refreshQueries([reminders, outlook, detail, tournamentsApi.season]);
 
 export const useOutlook = (): ApiQuery<typeof outlook> =>
   useApiQuery(outlook, {}, { persist: true });

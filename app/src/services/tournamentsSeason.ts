@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type Season, tournamentsApi } from '@squash/core/tournaments/api';
 import { byCalendarOrder, type Listing, toListing } from '@squash/core/tournaments/filter';
 import { useQuery } from '@tanstack/react-query';
@@ -6,7 +7,7 @@ import { useEffect, useState } from 'react';
 import type { ApiError } from '../api/ApiError';
 import { callApi } from '../api/client';
 import { queryKeyOf } from '../api/hooks';
-import { persisterFor } from '../api/queryClient';
+import { persisterFor } from '../api/storedReplies';
 
 const MINUTE_MS = 60_000;
 
@@ -47,7 +48,7 @@ function useMinuteClock(): number {
 
 /** Every tournament to come, kept on the phone so that it opens and filters with no network. */
 export function useSeason(): SeasonView {
-  const { data, error } = useQuery<SavedSeason, ApiError>({
+  const { data, error, isStale, refetch } = useQuery<SavedSeason, ApiError>({
     queryKey: queryKeyOf(tournamentsApi.season, {}),
     queryFn: async () => ({
       ...(await callApi(tournamentsApi.season, {})),
@@ -56,6 +57,13 @@ export function useSeason(): SeasonView {
     persister: persisterFor(tournamentsApi.season),
     staleTime: MINUTE_MS,
   });
+  // A tab stays mounted, so coming back to it must ask again.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isStale) return undefined;
+    return navigation.addListener('focus', () => void refetch({ cancelRefetch: false }));
+  }, [navigation, isStale, refetch]);
+
   const phoneTime = useMinuteClock();
   const ageMs = data ? Math.max(0, phoneTime - data.receivedAt) : 0;
   const now = data ? Date.parse(data.now) + ageMs : phoneTime;

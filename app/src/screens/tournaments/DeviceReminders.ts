@@ -1,7 +1,6 @@
-import { alertsChanged } from '@squash/core/alerts/api';
 import { useEffect } from 'react';
-import { useSocketEvent } from '../../api/socket';
 import { planReminders } from '../../services/alertDelivery';
+import { useAlerts } from '../../services/alerts';
 import { reloadWatched, usePlannedReminders } from '../../services/tournaments';
 
 /** Keeps the reminders that the phone shows by itself in step with the watch list. */
@@ -10,7 +9,11 @@ export default function DeviceReminders(): null {
   useEffect(() => {
     if (planned) planReminders(planned);
   }, [planned]);
-  // The alert may be of a moved deadline or a cancellation.
-  useSocketEvent(alertsChanged, () => void reloadWatched());
+
+  // A new alert about a tournament may mean a moved deadline or a cancellation.
+  const latest = useAlerts().items.find(({ link }) => link?.startsWith('/tournaments/'))?.id;
+  useEffect(() => {
+    if (latest) void reloadWatched();
+  }, [latest]);
   return null;
 }

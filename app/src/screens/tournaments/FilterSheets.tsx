@@ -4,7 +4,7 @@ import { countryName } from '@squash/core/places/countries';
 import { MAX_FILTER_CITIES } from '@squash/core/tournaments/api';
 import type { Choices } from '@squash/core/tournaments/choices';
 import { type ReactNode, useState } from 'react';
-import { Chooser } from '../../components/fields/Field';
+import { Chooser, Field } from '../../components/fields/Field';
 import { type Option, toggled } from '../../components/option';
 import { OptionSheet } from '../../components/OptionSheet';
 import { ErrorText } from '../../components/states';
@@ -87,12 +87,14 @@ function CitySheet({
       multiple
       title="City"
       header={
-        <Chooser
-          label="Country"
-          text={country ? countryName(country) : 'Anywhere'}
-          placeholder="Anywhere"
-          onPress={onChangeCountry}
-        />
+        <Field label="Country">
+          <Chooser
+            label="Country"
+            text={country ? countryName(country) : 'Anywhere'}
+            placeholder="Anywhere"
+            onPress={onChangeCountry}
+          />
+        </Field>
       }
       searchLabel="Search cities"
       onSearch={setSearch}

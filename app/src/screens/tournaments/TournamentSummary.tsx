@@ -52,8 +52,8 @@ function Progress({ tournament, now }: AtAMoment): ReactNode {
 function EntryCall({ tournament, now }: AtAMoment): ReactNode {
   const { entryClose, entryUrl, source } = tournament;
   const days = daysToDeadline(tournament, now);
-  const official = entryUrl ? 'on the entry page' : 'with the federation';
-  const how = source === 'local' && !entryUrl ? 'with the organiser' : official;
+  const host = source === 'local' ? 'organiser' : 'federation';
+  const how = entryUrl ? `on the ${host}’s site` : `with the ${host}`;
   const by = entryClose ? ` by ${dayWithWeekday(entryClose)}` : '';
   return (
     <ReminderCard
