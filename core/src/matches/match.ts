@@ -87,6 +87,8 @@ export const match = liveScore.extend({
   enteredByName: z.string().nullable(),
   /** When the opponent's time to confirm ends. Null unless the result waits for them. */
   confirmBy: instant.nullable(),
+  /** That time has passed, so the result stays pending for good. */
+  lapsed: z.boolean(),
   /** Null while the match has moved no rating. */
   ratingChange: z.object({ a: z.number(), b: z.number() }).nullable(),
   /** Open disputes, shown only to the people concerned. */

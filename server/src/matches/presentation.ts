@@ -29,6 +29,7 @@ export async function presentMatches(
   rows: MatchRow[],
 ): Promise<Match[]> {
   const { db } = context;
+  const now = context.clock.now();
   const idsOf = (wanted: (row: MatchRow) => boolean): string[] =>
     rows.filter(wanted).map(({ id }) => id);
 
@@ -57,6 +58,7 @@ export async function presentMatches(
 
   return rows.map((row) => {
     const ref = fixtureRefOf(row);
+    const confirmBy = row.status === 'pending' ? row.confirmBy : null;
     const [a, b] = [moveOf(row.id, row.playerAId), moveOf(row.id, row.playerBId)];
     return {
       ...row,
@@ -65,7 +67,8 @@ export async function presentMatches(
       venue: venues.find(({ id }) => id === row.venueId) ?? null,
       fixture: ref && { ...ref, label: row.fixtureLabel ?? '', link: row.fixtureLink ?? '' },
       enteredByName: account(row.enteredBy)?.name ?? null,
-      confirmBy: row.status === 'pending' && row.confirmBy ? row.confirmBy.toISOString() : null,
+      confirmBy: confirmBy?.toISOString() ?? null,
+      lapsed: confirmBy !== null && now > confirmBy,
       ratingChange: (a ?? b) === undefined ? null : { a: a ?? 0, b: b ?? 0 },
       disputes: open
         .filter(({ matchId }) => matchId === row.id)
@@ -74,7 +77,7 @@ export async function presentMatches(
           raisedBy: player(dispute.raisedBy).name,
           raisedAt: dispute.raisedAt.toISOString(),
         })),
-      can: allowedActions(row, viewer, context.clock.now()),
+      can: allowedActions(row, viewer, now),
     };
   });
 }

@@ -51,7 +51,7 @@ describe('a recorded match', () => {
       body: { message: expect.stringMatching(/7 days/) },
     });
     expect(await historyOf(b)).toMatchObject([
-      { status: 'pending', can: { confirm: false, dispute: false } },
+      { status: 'pending', lapsed: true, can: { confirm: false, dispute: false } },
     ]);
     expect((await b.call(matchesApi.toConfirm)).items).toEqual([]);
     expect(await ratingsOf(a, b)).toEqual([1500, 1500]);

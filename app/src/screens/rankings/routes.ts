@@ -1,3 +1,21 @@
 import type { AreaRoutes } from '../../navigation/areaRoutes';
 
-export const routes: AreaRoutes = {};
+declare module '../../navigation/params' {
+  interface ScreenParams {
+    Rankings: { tab?: string } | undefined;
+  }
+}
+
+export const routes: AreaRoutes = {
+  screens: {
+    Rankings: {
+      title: 'Rankings',
+      path: 'rankings',
+      access: 'user',
+      load: () => import('./Rankings'),
+    },
+  },
+  menu: [
+    { label: 'Rankings', icon: 'podium-outline', path: '/rankings', order: 30, shortcut: true },
+  ],
+};

@@ -1,0 +1,84 @@
+import { playerNamesOf, type Match } from '@squash/core/matches/match';
+import { gamesText, resultHeadline } from '@squash/core/scoring/resultText';
+import { fullDay } from '@squash/core/tournaments/days';
+import { useMemo, type ReactNode } from 'react';
+import { HeadlineCard } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { sharePath } from '../../components/links';
+import { Page } from '../../components/Page';
+import { Pill } from '../../components/Pill';
+import { Loaded } from '../../components/states';
+import { Text } from '../../components/Text';
+import { useHeader } from '../../navigation/navigate';
+import type { ScreenProps } from '../../navigation/params';
+import { reloadMatch, useWatchedMatch } from '../../services/matches';
+import { useNow } from '../scoring/useNow';
+import { LiveBoard } from './LiveBoard';
+import { MatchActions } from './MatchActions';
+import { MatchFacts } from './MatchFacts';
+import { MatchLog } from './MatchLog';
+import { statusNote } from './matchWording';
+import { DisputeCards } from './ResultLines';
+import { StatusPills } from './StatusPills';
+
+const DELAYED_AFTER_MS = 5 * 60_000;
+
+/** Either the marker or the viewer may be the one without a signal. */
+function DelayPill({ lastEventAt }: { lastEventAt: string }): ReactNode {
+  const delayed = useNow() - Date.parse(lastEventAt) > DELAYED_AFTER_MS;
+  return delayed && <Pill tone="warning" label="Live scores delayed" />;
+}
+
+function Headline({ match, lastEventAt }: { match: Match; lastEventAt?: string }): ReactNode {
+  const scores = gamesText(match, match.winner ?? 'A');
+  const note = statusNote(match);
+  return (
+    <HeadlineCard
+      overline={fullDay(match.date)}
+      title={resultHeadline(match, playerNamesOf(match))}
+    >
+      {scores ? <Text variant="mono">{scores}</Text> : null}
+      <StatusPills match={match}>
+        {match.status === 'live' && lastEventAt ? <DelayPill lastEventAt={lastEventAt} /> : null}
+      </StatusPills>
+      {note && <Text tone="quiet">{note}</Text>}
+    </HeadlineCard>
+  );
+}
+
+export default function MatchPage({ route }: ScreenProps<'MatchPage'>): ReactNode {
+  const { id } = route.params;
+  const { match: query, log } = useWatchedMatch(id);
+  useHeader({
+    right: useMemo(
+      () => (
+        <IconButton
+          icon="share-social-outline"
+          label="Share"
+          onPress={() => sharePath('Squash match', `/matches/${id}`)}
+        />
+      ),
+      [id],
+    ),
+  });
+  return (
+    <Page onRefresh={reloadMatch}>
+      <Loaded query={query}>
+        {(match) => (
+          <>
+            <Headline match={match} lastEventAt={log.data?.items.at(-1)?.at} />
+            {match.status === 'live' && !match.winner && <LiveBoard match={match} />}
+            <DisputeCards match={match} />
+            <MatchActions match={match} />
+            <MatchFacts match={match} />
+            {match.eventCount > 0 && (
+              <Loaded query={log} skeletonRows={1}>
+                {({ items }) => <MatchLog match={match} events={items} />}
+              </Loaded>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { alertsChanged } from '@squash/core/alerts/api';
+import type { ReactNode } from 'react';
+import { useSocketEvent } from '../../api/socket';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/layout';
+import { openPath } from '../../navigation/navigate';
+import { useResultsToConfirm } from '../../services/matches';
+import { MatchCard } from './MatchCard';
+
+export default function ResultsToConfirm(): ReactNode {
+  const { data, refetch } = useResultsToConfirm();
+  useSocketEvent(alertsChanged, () => void refetch());
+  if (!data?.items.length) return null;
+  return (
+    <Section
+      title="Results to confirm"
+      action={
+        data.nextCursor && (
+          <Button kind="link" label="See all" onPress={() => openPath('/matches')} />
+        )
+      }
+    >
+      {data.items.map((match) => (
+        <MatchCard key={match.id} match={match} />
+      ))}
+    </Section>
+  );
+}
