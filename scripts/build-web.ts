@@ -5,6 +5,7 @@ import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { APP, ROOT, runExpo } from './expo';
+import { splitSharedCode } from './split-shared-code';
 
 const BASE_PATH = '/app';
 const DIST = join(APP, 'dist');
@@ -20,6 +21,7 @@ const SOURCE_FILES = [
   'app/metro.config.js',
   'package-lock.json',
   'scripts/build-web.ts',
+  'scripts/split-shared-code.ts',
 ];
 
 async function filesIn(folder: string): Promise<string[]> {
@@ -73,6 +75,7 @@ if (!existsSync(stamp) || (await readFile(stamp, 'utf8')) !== fingerprint) {
   await runExpo(['export', '--platform', 'web', '--output-dir', DRAFT], {
     WEB_BASE_PATH: BASE_PATH,
   });
+  await splitSharedCode(DRAFT, BASE_PATH);
   await writeServiceWorker();
   const compressible = (await filesIn(DRAFT)).filter((file) => /\.(html|js|css|ttf)$/.test(file));
   await Promise.all(compressible.map(writeCompressedTwins));

@@ -11,9 +11,11 @@ import { ToastHost } from './components/toast';
 import { SessionProvider } from './context/session';
 import { GestureRoot } from './GestureRoot';
 import { keepForOffline } from './keepForOffline';
+import { loadSharedCodeWithScreens } from './loadSharedCode';
 import { Navigator } from './navigation/Navigator';
 import { fonts } from './theme/theme';
 
+loadSharedCodeWithScreens();
 watchDevice();
 keepForOffline();
 

@@ -4,6 +4,7 @@ import {
   getActionFromState,
   getStateFromPath,
   NavigationContainer,
+  StackActions,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -82,7 +83,16 @@ function useRequestedPath(ready: boolean): void {
     requestedPath.set(null);
     const state = getStateFromPath(`${BASE_PATH}${path}`, linking.config);
     const action = state && getActionFromState(state, linking.config);
-    if (action) navigationRef.dispatch(action);
+    if (!state || !action) return;
+    // Going from one match to another would otherwise replace the first, and Back would skip it.
+    const wanted = state.routes.at(-1);
+    const current = navigationRef.getCurrentRoute();
+    const sibling =
+      wanted?.name === current?.name &&
+      JSON.stringify(wanted?.params) !== JSON.stringify(current?.params);
+    navigationRef.dispatch(
+      wanted && sibling ? StackActions.push(wanted.name, wanted.params) : action,
+    );
   }, [ready, path]);
 }
 

@@ -1,4 +1,9 @@
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { serverAddress } from '../api/serverAddress';
 import type { AreaRoutes } from './areaRoutes';
@@ -23,6 +28,12 @@ export function linkingFor(areas: AreaRoutes[]): LinkingOptions<StackParams> {
     // Home keeps its slash: `/app` is outside the service worker's scope, and fails offline.
     getPathFromState: (state, config) =>
       getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const route = state && findFocusedRoute(state);
+      if (route?.path === '/app') Object.assign(route, { path: '/app/' });
+      return state;
+    },
     config: {
       path: BASE_PATH.slice(1) || undefined,
       initialRouteName: 'Tabs',

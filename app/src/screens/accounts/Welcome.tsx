@@ -1,9 +1,10 @@
 import { useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { signOut, useSession } from '../../context/session';
-import { openTab } from '../../navigation/navigate';
+import { interruptedAction } from '../../navigation/afterSignIn';
+import { openTab, useAppNavigation } from '../../navigation/navigate';
 import { ProfileForm } from './ProfileForm';
 import { SignInCard } from './SignInCard';
 
@@ -11,6 +12,12 @@ import { SignInCard } from './SignInCard';
 export default function Welcome(): ReactNode {
   const { user } = useSession();
   const wanted = useRoute().name;
+  const navigation = useAppNavigation();
+  // Someone who backs out has given up whatever brought them here.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => interruptedAction.set(null)),
+    [navigation],
+  );
   if (!user) return <SignInCard />;
   return (
     <ProfileForm
