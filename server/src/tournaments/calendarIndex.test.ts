@@ -8,7 +8,7 @@ import { momentsOf } from './moments';
 import { testFacts } from './testFacts';
 
 const day = fc.integer({ min: 0, max: 40 }).map((days) => shiftDay('2030-03-01', days));
-const maybe = (value) => fc.option(value, { nil: undefined });
+const rarely = (value, unset) => fc.oneof(fc.constant(unset), fc.constant(unset), value);
 const categories = fc.subarray(['BU15', 'GU15', 'WO80']);
 
 const listing = fc
@@ -27,14 +27,15 @@ const listing = fc
   });
 
 const filter = fc.record({
-  city: fc.subarray(['Poona', 'Pune', 'Mumbai', 'Nowhere']),
-  category: categories,
-  country: maybe(fc.constantFrom('IN', 'GB', 'FR')),
-  from: maybe(day),
-  to: maybe(day),
-  entriesOpen: fc.constant(false),
+  city: rarely(fc.subarray(['Poona', 'Pune', 'Mumbai', 'Nowhere']), []),
+  category: rarely(categories, []),
+  q: rarely(fc.constant('b')),
+  country: rarely(fc.constantFrom('IN', 'GB', 'FR')),
+  from: rarely(day),
+  to: rarely(day),
+  entriesOpen: rarely(fc.boolean(), false),
   watching: fc.constant(false),
-  past: fc.boolean(),
+  past: rarely(fc.constant(true), false),
 });
 
 it('finds what a scan of every tournament finds, after any edits', () => {
@@ -43,13 +44,13 @@ it('finds what a scan of every tournament finds, after any edits', () => {
     fc.property(
       listings,
       listings,
-      fc.array(filter, { minLength: 10 }),
+      fc.array(filter, { minLength: 30 }),
       day,
       (first, edits, filters, today) => {
         const latest = new Map([...first, ...edits].map((each) => [each.tournament.id, each]));
         const all = [...latest.values()].sort(byCalendarOrder);
         const index = new CalendarIndex().with(first).with(edits);
-        const viewpoint = { now: Date.parse(today), watched: new Set() };
+        const viewpoint = { now: Date.parse(`${today}T22:00Z`), watched: new Set() };
         const ids = (found) => found.map(({ tournament }) => tournament.id);
         for (const each of filters) {
           expect(ids(index.search(each, viewpoint))).toEqual(

@@ -1,5 +1,6 @@
 import { cityKey } from '@squash/core/places/cityKey';
 import type { CalendarFilter } from '@squash/core/tournaments/api';
+import { DAY_MS } from '@squash/core/tournaments/days';
 import {
   byCalendarOrder,
   dayKey,
@@ -20,6 +21,12 @@ interface Stretch {
   listings: Listing[];
   start: number;
   end: number;
+}
+
+/** Stretches that between them hold every match, each once. */
+interface Way {
+  shelvedBy: 'city' | 'country' | 'category' | null;
+  stretches: Stretch[];
 }
 
 const emptyShelf = (): Shelf => ({ listings: [], latestDay: [], latestEnd: [] });
@@ -65,12 +72,29 @@ function stretchOf(shelf: Shelf, { from, to, past }: CalendarFilter, now: number
   return stretch;
 }
 
-const lengthOf = (stretches: Stretch[]): number =>
+const lengthOf = ({ stretches }: Way): number =>
   stretches.reduce((length, { start, end }) => length + Math.max(0, end - start), 0);
 
+const DATES_AND_PAGING = new Set(['from', 'to', 'limit', 'cursor']);
+
+/** Whether the filter asks for nothing but dates and what the shelves already settle. */
+const onlyDatesBeyond = (filter: CalendarFilter, shelvedBy: Way['shelvedBy']): boolean =>
+  Object.entries(filter).every(
+    ([key, value]) =>
+      key === shelvedBy ||
+      DATES_AND_PAGING.has(key) ||
+      !(Array.isArray(value) ? value.length : value),
+  );
+
+/** Whatever starts on this day or later cannot end too early for the filter, in any zone. */
+function firstSureDay({ from, to }: CalendarFilter, now: number): number {
+  if (from) return dayKey(from);
+  return to ? 0 : dayKey(new Date(now + DAY_MS).toISOString().slice(0, 10));
+}
+
 /**
- * The calendar at one revision. It only narrows down where to look: what matches is decided by the
- * filter that the phone uses too.
+ * The calendar at one revision. It skips what cannot match and what cannot fail to; the filter that
+ * the phone uses decides the rest.
  */
 export class CalendarIndex {
   private readonly whole = emptyShelf();
@@ -107,27 +131,44 @@ export class CalendarIndex {
   /** What the filter matches, in calendar order. Past events come latest first. */
   search(filter: CalendarFilter, viewpoint: Viewpoint): Listing[] {
     const matches = listingMatcher(filter, viewpoint);
-    const stretches = this.shortestWay(filter, viewpoint.now);
-    const found: Listing[] = [];
+    const { shelvedBy, stretches } = this.shortestWay(filter, viewpoint.now);
+    const sureFrom = onlyDatesBeyond(filter, shelvedBy)
+      ? firstSureDay(filter, viewpoint.now)
+      : null;
+    let found: Listing[] = [];
     for (const { listings, start, end } of stretches) {
-      for (let place = start; place < end; place += 1) {
+      let place = start;
+      for (; place < end; place += 1) {
         const listing = listings[place] as Listing;
+        if (sureFrom !== null && listing.firstDay >= sureFrom) break;
         if (matches(listing)) found.push(listing);
       }
+      if (place < end) found = found.concat(listings.slice(place, end));
     }
     if (stretches.length > 1) found.sort(byCalendarOrder);
     return filter.past ? found.reverse() : found;
   }
 
-  private shortestWay(filter: CalendarFilter, now: number): Stretch[] {
-    const through = (shelves: Map<string, Shelf>, keys: Iterable<string>): Stretch[] =>
-      Array.from(keys, (key) => stretchOf(shelves.get(key) ?? emptyShelf(), filter, now));
+  private shortestWay(filter: CalendarFilter, now: number): Way {
+    const through = (
+      shelvedBy: Way['shelvedBy'],
+      shelves: Map<string, Shelf>,
+      keys: Iterable<string>,
+    ): Way => ({
+      shelvedBy,
+      stretches: Array.from(keys, (key) =>
+        stretchOf(shelves.get(key) ?? emptyShelf(), filter, now),
+      ),
+    });
 
-    const ways = [[stretchOf(this.whole, filter, now)]];
-    if (filter.city.length > 0) ways.push(through(this.byCity, new Set(filter.city.map(cityKey))));
-    if (filter.country) ways.push(through(this.byCountry, [filter.country]));
+    const { city, country, category } = filter;
+    const ways: Way[] = [];
+    if (city.length > 0) ways.push(through('city', this.byCity, new Set(city.map(cityKey))));
+    if (country) ways.push(through('country', this.byCountry, [country]));
     // A tournament is on several category shelves, so joining two would count it twice.
-    if (filter.category.length === 1) ways.push(through(this.byCategory, filter.category));
+    if (category.length === 1) ways.push(through('category', this.byCategory, category));
+    if (ways.length === 0)
+      return { shelvedBy: null, stretches: [stretchOf(this.whole, filter, now)] };
     return ways.reduce((best, way) => (lengthOf(way) < lengthOf(best) ? way : best));
   }
 }

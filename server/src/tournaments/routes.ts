@@ -17,8 +17,8 @@ import { unwatchTournament, watchedIds, watchTournament } from './watchList';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const NOTHING_WATCHED: ReadonlySet<string> = new Set();
-/** For the replies that can hold a whole season. */
-const LARGE_REPLY = { rateLimit: { max: 120, timeWindow: '1 minute' } };
+/** For the routes that go through every tournament. */
+const WHOLE_CALENDAR = { rateLimit: { max: 300, timeWindow: '1 minute' } };
 
 async function viewpointOf(
   context: Context,
@@ -41,16 +41,20 @@ export function tournamentRoutes(route: RegisterRoute): void {
     const viewpoint = await viewpointOf(context, user, query.watching);
     return reply.type(JSON_TYPE).send(pageJson(calendarOf(context), query, viewpoint));
   });
-  route(tournamentsApi.counts, async ({ context, user, query }) => {
-    const viewpoint = await viewpointOf(context, user, query.watching || user !== null);
-    const today = query.today ?? context.clock.now().toISOString().slice(0, 10);
-    return countOptions(calendarOf(context).listings, query, viewpoint, today);
-  });
+  route(
+    tournamentsApi.counts,
+    async ({ context, user, query }) => {
+      const viewpoint = await viewpointOf(context, user, query.watching || user !== null);
+      const today = query.today ?? context.clock.now().toISOString().slice(0, 10);
+      return countOptions(calendarOf(context).listings, query, viewpoint, today);
+    },
+    WHOLE_CALENDAR,
+  );
   route(
     tournamentsApi.season,
     ({ context, reply }) =>
       reply.type(JSON_TYPE).send(seasonJson(calendarOf(context), context.clock.now())),
-    LARGE_REPLY,
+    WHOLE_CALENDAR,
   );
   route(
     tournamentsApi.feed,
@@ -58,7 +62,7 @@ export function tournamentRoutes(route: RegisterRoute): void {
       const viewpoint = await viewpointOf(context, user, query.watching);
       return sendCalendar(context, reply, calendarOf(context).search(query, viewpoint));
     },
-    LARGE_REPLY,
+    WHOLE_CALENDAR,
   );
   route(tournamentsApi.detail, ({ context, params }) =>
     readTournamentWithHistory(context, params.id),
