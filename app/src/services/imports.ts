@@ -31,7 +31,7 @@ export const useImportKinds = (): ApiQuery<typeof importsApi.kinds> =>
 
 async function sendImport(request: ImportRequest, commit: boolean): Promise<ReviewedImport> {
   const { kind, file, options } = request;
-  const query = { ...options, commit: String(commit) };
+  const query = { ...options, commit };
   try {
     return { request, report: await callApi(importsApi.run(kind), { query, file }) };
   } catch (error) {

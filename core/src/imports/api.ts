@@ -6,7 +6,7 @@ import { IMPORT_KIND_FACTS, importKind, type ImportKind } from './kinds';
 const YEAR_MESSAGE = 'Give the year as four digits, such as 2027';
 
 export const importOptions = z.object({
-  commit: z.stringbool('Give commit as true or false').default(false),
+  commit: z.union([z.boolean(), z.stringbool()], 'Give commit as true or false').default(false),
   country: countryCode.default('IN'),
   year: z.coerce
     .number<number | string>(YEAR_MESSAGE)

@@ -54,8 +54,8 @@ function readRequest(args: string[]): Request {
   if (file === undefined || extra.length > 0) throw misuse('Name one file to import.');
   const kind = importKind.safeParse(kindName);
   if (!kind.success) throw misuse(`There is no kind of import called "${kindName}".`);
-  const { commit, tournament: tournamentId, json, ...defaults } = values;
-  const options = importOptions.safeParse({ ...defaults, tournamentId, commit: String(commit) });
+  const { tournament: tournamentId, json, ...given } = values;
+  const options = importOptions.safeParse({ ...given, tournamentId });
   if (!options.success) {
     const [issue] = options.error.issues;
     throw misuse(`${issue?.path.join('.')}: ${issue?.message}`);

@@ -12,6 +12,8 @@ it.each<Case>([
   [{ venue: 'Teak Club, POONA' }, 'Pune', 'Teak Club', 'IN'],
   [{ venue: 'Teak Club - Cochin, Kerala, India' }, 'Kochi', 'Teak Club', 'IN'],
   [{ venue: 'Teak Club, Fort, Bombay - 400001' }, 'Mumbai', 'Teak Club, Fort', 'IN'],
+  [{ venue: 'Teak Club, Chennai (TN)' }, 'Chennai', 'Teak Club', 'IN'],
+  [{ city: 'Pune India' }, 'Pune', undefined, 'IN'],
   [{ venue: 'indore' }, 'Indore', null, 'IN'],
   [{ venue: 'Teak Club, Cairo, Egypt' }, 'Cairo', 'Teak Club', 'EG'],
   [{ venue: 'Boston, MA' }, 'Boston', null, 'US'],
@@ -37,7 +39,7 @@ it.each<[...Case, RegExp]>([
   [{ city: 'Pune / Mumbai' }, null, 'Pune / Mumbai', 'IN', /choice of cities/],
   [{ venue: 'Teak Club (Pune)' }, 'Pune', 'Teak Club (Pune)', 'IN', /listed under Pune/],
   [{ venue: 'Teak Club, Chotagaon' }, 'Chotagaon', 'Teak Club', 'IN', /kept as typed/],
-  [{ city: 'Doha' }, 'Doha', undefined, 'IN', /the one in Qatar/],
+  [{ venue: 'Doha' }, 'Doha', null, 'IN', /the one in Qatar/],
   [{ city: 'Oz', country: 'Narnia' }, 'Oz', undefined, null, /country “Narnia”/],
 ])('guesses nothing and warns for %j', (cells, city, venue, countryCode, warning) => {
   const { facts, warnings } = factsOf(cells);

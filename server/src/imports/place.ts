@@ -79,6 +79,16 @@ function cityWithin(part: string, countryCode: string): Omit<Address, 'venue'> |
   return city ? { city, warning: `${quoted(part)} is listed under ${city}` } : undefined;
 }
 
+/** "Lucknow U.P." and "Chennai (TN)" are a city and its state with the comma left out. */
+function splitOffRegion(part: string, countryCode: string): string[] {
+  const words = part.split(' ');
+  const split = [1, 2]
+    .filter((count) => words.length > count)
+    .map((count) => [words.slice(0, -count).join(' '), words.slice(-count).join(' ')] as const)
+    .find(([town, region]) => findCity(town, countryCode) && isRegion(region, countryCode));
+  return split && !isRegion(part, countryCode) ? [...split] : [part];
+}
+
 function unlistedTown(town: string, countryCode: string): string {
   const elsewhere = findWellKnownCity(town)?.countryCode;
   const hint = elsewhere ? `. If it is the one in ${countryName(elsewhere)}, give the country` : '';
@@ -87,7 +97,7 @@ function unlistedTown(town: string, countryCode: string): string {
 }
 
 function readAddress(cell: string, countryCode: string, isCityColumn: boolean): Address {
-  const all = partsOf(cell);
+  const all = partsOf(cell).flatMap((part) => splitOffRegion(part, countryCode));
   const isArea = (part: string): boolean =>
     isRegion(part.replace(POSTCODE, ''), countryCode) ||
     (!findCity(part, countryCode) && findCountry(part) === countryCode) ||
@@ -104,8 +114,9 @@ function readAddress(cell: string, countryCode: string, isCityColumn: boolean): 
   const within = cityWithin(last, countryCode);
   if (within) return { ...within, venue: venueOf(parts) };
 
+  const endsAnAddress = all.length > 1 && !ABBREVIATION.test(last);
   const isTown =
-    !VENUE_WORDS.test(last) && (isCityColumn || (all.length > 1 && !ABBREVIATION.test(last)));
+    !VENUE_WORDS.test(last) && (isCityColumn || endsAnAddress || findWellKnownCity(last));
   if (!isTown) return { city: null, venue: venueOf(parts) };
   const city = last.replace(POSTCODE, '');
   return { city, venue: venueOf(parts.slice(0, -1)), warning: unlistedTown(city, countryCode) };

@@ -16,6 +16,7 @@ it.each([
   ['U15 Boys U17 Girls', 'BU15 GU17'],
   ['Boys U13, U15 Girls', 'BU13 GU15'],
   ['Boys U13; U9', 'BU13 BU9 GU9'],
+  ['Boys U/15', 'BU15'],
   ['Boys: U11, U13', 'BU11 BU13'],
   ['BU11/13/15', 'BU11 BU13 BU15'],
   ['U15G, U17B', 'GU15 BU17'],

@@ -113,6 +113,7 @@ export function parseCategories(cell: string): CategoriesRead {
   const pieces = plainText(cell)
     .replace(/ ?(?:and|&) (?:above|over)\b(?![- ]*\d)/g, '+')
     .replace(/\b(\d\d?) ?(?:and|&) under\b(?![- ]*\d)/g, 'u$1')
+    .replace(/\bu\/(?=\d)/g, 'u')
     .replace(BOYS_AND_GIRLS, 'boysgirls')
     .replace(MEN_AND_WOMEN, 'menwomen')
     .split(SEPARATOR);

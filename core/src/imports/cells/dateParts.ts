@@ -12,6 +12,8 @@ export interface DateParts {
 export interface DateCell {
   first: DateParts;
   last?: DateParts;
+  /** Joined by "and", so a range only if one day follows the other. */
+  twoDays?: boolean;
   /** 0 is Sunday. */
   weekdays: number[];
 }
@@ -60,7 +62,7 @@ const WEEKDAY =
 const CLOCK_TIME =
   /(?:(?<=\d)t|,? (?:at |by |@ ?)?\(?)(?:\d{1,2}(?:[:.]\d\d){0,2} ?[ap]\.?m\b\.?|\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?:z|[+-]\d\d:?\d\d(?![-/.\d]))?|(?:12 )?(?:noon|midnight))(?: ?(?:hrs|noon)\b)?(?: \(?(?:[a-z]{1,3}[sd]?t|utc|(?:[a-z]+ ){1,2}time)\b(?! \d))?\)?/g;
 const DAY_LIST = /(?<![-/.\d])\d{1,2}(?: ?(?:,|&|and) ?\d{1,2}(?![\d:]))+/g;
-const RANGE_MARK = /-+|~|→|\b(?:to|till|until|through|thru)\b/g;
+const RANGE_MARK = /-+|[~→&]|\b(?:to|till|until|through|thru|and)\b|\/(?=\d{4}-\d\d-)/g;
 
 const monthNumber = (text: string): number =>
   /^\d/.test(text)
@@ -92,20 +94,20 @@ function readSerial(text: string): DateParts | undefined {
   return { day: date.getUTCDate(), month: date.getUTCMonth() + 1, year: date.getUTCFullYear() };
 }
 
-/** "5, 6 & 7" is a range. "5 & 12" is not, and stays unreadable. */
+/** "5, 6 & 7" is a range. "5 & 12" is not. */
 function listToRange(list: string): string {
   const days = list.split(/\D+/).map(Number);
   const unbroken = days.every((day, index) => day - index === days[0]);
   return unbroken ? `${days[0]}-${days.at(-1)}` : list;
 }
 
-function readRange(text: string): Pick<DateCell, 'first' | 'last'> | undefined {
+function readRange(text: string): Omit<DateCell, 'weekdays'> | undefined {
   const readings = [...text.matchAll(RANGE_MARK)].flatMap(({ 0: mark, index }) => {
     const first = readSide(text.slice(0, index));
     const last = first && readSide(text.slice(index + mark.length));
     // In "5 Feb - 27" the last number could as well be the year.
     const endsInDoubt = first?.month && !last?.month && /^\W*\d/.test(text);
-    return first && last && !endsInDoubt ? [{ first, last }] : [];
+    return first && last && !endsInDoubt ? [{ first, last, twoDays: /&|and/.test(mark) }] : [];
   });
   return readings.length === 1 ? readings[0] : undefined;
 }
@@ -128,8 +130,8 @@ export function readDateCell(cell: string): DateCell | undefined {
       return ' ';
     })
     .replace(/(?<=\d) ?(?:st|nd|rd|th)\b|\( *\)|\b(?:from|the|of|on|by)\b|\*/g, '')
-    .replace(DAY_LIST, listToRange)
     .replace(/ +/g, ' ')
+    .replace(DAY_LIST, listToRange)
     .trim();
   // Spreadsheets write February 2027 as "Feb-27".
   if (/^[a-z]+-\d\d$/.test(text)) return undefined;

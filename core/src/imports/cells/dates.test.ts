@@ -59,6 +59,9 @@ describe('dates', () => {
     ['Fri 3 - Mon 6 Sep 2027', '2027-09-03', '2027-09-06'],
     ['3-6 Sep 2027 (Fri-Mon)', '2027-09-03', '2027-09-06'],
     ['From 3 to 6 Sep 2027', '2027-09-03', '2027-09-06'],
+    ['Sat 4th & Sun 5th Sep 2027', '2027-09-04', '2027-09-05'],
+    ['31 Aug and 1 Sep 2027', '2027-08-31', '2027-09-01'],
+    ['2027-09-03/2027-09-06', '2027-09-03', '2027-09-06'],
     ['46633', '2027-09-03', '2027-09-03'],
   ])('reads %s', (text, start, end) => {
     expect(parseDayRange(text)).toEqual({ start, end });
@@ -86,7 +89,7 @@ describe('dates', () => {
     ['5-8 Feb', /no year/],
     ['5-8', /no month/],
     ['Sat 3 Sep 2027', /wrong weekday.*Friday/],
-    ['5 & 12 Feb 2027', /not a date/],
+    ['5 & 12 Feb 2027', /separate days/],
     ['5 Feb - 27', /not a date/],
     ['2nd week of March 2027', /not a date/],
   ])('refuses %s and names the cause', (text, cause) => {
@@ -136,6 +139,7 @@ describe('deadlines', () => {
     'Entries close on 9th March, 2027 at 5pm',
     'Glass court (last date of entry - 09.03.2027)',
     'Enter by March 9',
+    'Deadline extended to 9 Mar',
   ])('finds the one in “%s”', (note) => {
     expect(parseDeadline(findStatedDeadline(note)!, '2027-04-01')).toBe('2027-03-09');
   });

@@ -96,6 +96,8 @@ function toRange(cell: DateCell, setting: DateSetting): DayRange | Unreadable {
   if (start instanceof Unreadable) return start;
   if (end instanceof Unreadable) return end;
   if (end < start) return new Unreadable('ends before it starts');
+  if (cell.twoDays && daysBetween(start, end) > 1)
+    return new Unreadable('names separate days. Give each its own row, or write a range with “to”');
   return checkWeekdays({ start, end }, cell.weekdays);
 }
 

@@ -3,7 +3,7 @@ import { parseDay, type DateOrder } from './dates';
 import type { Unreadable } from './text';
 
 const STATED_DEADLINE =
-  /(?:^|[.;|,(] ?)(?:(?:entry|entries|registrations?) (?:deadline|clos(?:es?|ing)(?: date)?)|deadline(?: for entr(?:y|ies))?|closing date|last date(?: (?:of|for) (?:entry|entries|registration))?|(?:enter|register|entries) by)(?: is| on)?[-–—: ]+/i;
+  /(?:^|[.;|,(] ?)(?:(?:entry|entries|registrations?) (?:deadline|clos(?:es?|ing)(?: date)?)|deadline(?: for entr(?:y|ies))?|closing date|last date(?: (?:of|for) (?:entry|entries|registration))?|(?:enter|register|entries) by)(?: is| on| extended (?:to|till|until))?[-–—: ]+/i;
 const MOST_WORDS_IN_A_DATE = 6;
 /** A deadline with no year lies before the start, or by a slip only just after it. */
 const LATEST_MONTHS_AFTER_START = 2;

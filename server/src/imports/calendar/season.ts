@@ -7,7 +7,7 @@ import {
   type DateOrder,
   type DayRange,
 } from '@squash/core/imports/cells/dates';
-import { splitMarks } from '@squash/core/imports/cells/remarks';
+import { readDisruption, splitMarks } from '@squash/core/imports/cells/remarks';
 import { Unreadable, isUnknown, quoted } from '@squash/core/imports/cells/text';
 import { daySpan } from '@squash/core/tournaments/days';
 import type { Table } from '../reader/table';
@@ -59,6 +59,11 @@ export class Season {
     this.enter(cells.year ?? '');
     const [start, end] = [known(cells.start) || known(cells.dates), known(cells.end)];
     if (!start) return new Unreadable(end ? 'The start date is missing' : 'The dates are missing');
+
+    if (readDisruption(start)) {
+      const fix = 'Keep the dates as they were, and say so under Status or Remarks';
+      return new Unreadable(`${quoted(start)} is not a date. ${fix}`);
+    }
 
     const setting = {
       order: this.order,
