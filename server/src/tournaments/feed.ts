@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import { editCount } from './calendarCopy';
 import { tournamentLink } from './link';
 
-export const MAX_FEED_EVENTS = 2500;
+const MAX_FEED_EVENTS = 2500;
 const REFRESH_SECONDS = 6 * 60 * 60;
 
 const DESCRIBED: ChangedField[] = ['categories', 'entryClose', 'level', 'fee', 'entryUrl'];
@@ -47,14 +47,14 @@ export function calendarText(context: Context, listings: Listing[], origin: stri
     name: 'Squash tournaments',
     prodId: { company: 'Squash Social', product: 'Tournament calendar' },
     ttl: REFRESH_SECONDS,
+    events: listings
+      .slice(0, MAX_FEED_EVENTS)
+      .map(({ tournament }) => eventFor(tournament, editCount(context, tournament.id), origin)),
   });
   if (listings.length > MAX_FEED_EVENTS) {
     calendar.description(
       `The first ${MAX_FEED_EVENTS} of ${listings.length} tournaments. Narrow the filter to see the rest.`,
     );
-  }
-  for (const { tournament } of listings.slice(0, MAX_FEED_EVENTS)) {
-    calendar.createEvent(eventFor(tournament, editCount(context, tournament.id), origin));
   }
   return `${calendar.toString()}\r\n`;
 }
