@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const uuid = z.guid();
+export const uuid = z.guid('That link or ID is incomplete. Check it and try again.');
 export const byId = z.object({ id: uuid });
 
 /** A calendar day, `YYYY-MM-DD`, never shifted by a time zone. */
