@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The address is written into the code as it is compiled, and Metro's cache would keep an old one.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
 // Metro bundles every file that a library's index names. The app calls none of these.
 const UNUSED = [
   'zod/v4/locales/index.js',

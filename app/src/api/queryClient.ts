@@ -4,8 +4,6 @@ import { ApiError } from './ApiError';
 import { isOnline } from './online';
 import { forgetStoredPersonalReplies } from './storedReplies';
 
-export { persisterFor } from './storedReplies';
-
 /** First part of the key of a reply that is the same for everyone. Others start with the caller. */
 export const EVERYONE = 'everyone';
 

@@ -1,5 +1,5 @@
 import { foldText } from '@squash/core/places/cityKey';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/surface';
 import { space } from '../theme/theme';
@@ -12,14 +12,19 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { SearchBox } from './TextBox';
 
-interface OptionRowProps {
-  option: Option<string | number>;
+interface OptionRowProps extends Option<string | number> {
   chosen: boolean;
   multiple: boolean;
-  onPress: () => void;
+  onPick: (value: string | number) => void;
 }
 
-function OptionRow({ option, chosen, multiple, onPress }: OptionRowProps): ReactNode {
+/** Memoised, so that a pick redraws one row and not the whole list. */
+const OptionRow = memo(function OptionRow({
+  chosen,
+  multiple,
+  onPick,
+  ...option
+}: OptionRowProps): ReactNode {
   const { edge } = usePalette();
   const [on, off] = multiple
     ? (['checkbox', 'square-outline'] as const)
@@ -31,7 +36,7 @@ function OptionRow({ option, chosen, multiple, onPress }: OptionRowProps): React
       aria-label={[option.label, option.detail, option.count]
         .filter((part) => part !== undefined)
         .join(', ')}
-      onPress={onPress}
+      onPress={() => onPick(option.value)}
       style={[styles.option, { borderColor: edge }]}
     >
       <Icon name={chosen ? on : off} size={22} />
@@ -50,7 +55,7 @@ function OptionRow({ option, chosen, multiple, onPress }: OptionRowProps): React
       )}
     </Tappable>
   );
-}
+});
 
 interface OptionSheetProps<Value extends string | number> {
   title: string;
@@ -91,10 +96,14 @@ export function OptionSheet<Value extends string | number>({
   const [search, setSearch] = useState('');
   const wanted = onSearch ? '' : foldText(search);
   const shown = wanted ? options.filter(({ label }) => foldText(label).includes(wanted)) : options;
-  const pick = (value: Value): void => {
-    onPick(value);
-    if (!multiple) onClose();
-  };
+  const latestPick = useRef<(value: Value) => void>(onPick);
+  useLayoutEffect(() => {
+    latestPick.current = (value) => {
+      onPick(value);
+      if (!multiple) onClose();
+    };
+  });
+  const pick = useCallback((value: string | number) => latestPick.current(value as Value), []);
   const empty =
     query && query.data === undefined ? (
       !query.error && <Loading />
@@ -133,10 +142,10 @@ export function OptionSheet<Value extends string | number>({
               </Text>
             ) : null}
             <OptionRow
-              option={item}
+              {...item}
               chosen={selected.includes(item.value)}
               multiple={multiple}
-              onPress={() => pick(item.value)}
+              onPick={pick}
             />
           </>
         )}
