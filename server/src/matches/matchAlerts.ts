@@ -29,7 +29,7 @@ export async function alertAbout(
   const nameOf = (id: string | null, otherwise: string | null): string =>
     id ? player(id).name : (otherwise ?? '');
   const names = { A: nameOf(row.playerAId, row.guestA), B: nameOf(row.playerBId, row.guestB) };
-  const result = `${resultHeadline(row, names)} (${gamesText(row, row.winner ?? 'A')})`;
+  const result = `${resultHeadline(row, names)} (${gamesText(row)})`;
   const alert = {
     kind,
     text: text(nameOf(actorId, 'The organisers'), result),

@@ -14,7 +14,7 @@ import { StatusPills } from './StatusPills';
 export function MatchCard({ match }: { match: Match }): ReactNode {
   const navigation = useAppNavigation();
   const own = sideOf(match, useUser().id);
-  const scores = gamesText(match, match.winner ?? 'A');
+  const scores = gamesText(match);
   return (
     <Card
       highlighted={match.can.confirm}

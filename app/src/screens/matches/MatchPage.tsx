@@ -30,7 +30,7 @@ function DelayPill({ lastEventAt }: { lastEventAt: string }): ReactNode {
 }
 
 function Headline({ match, lastEventAt }: { match: Match; lastEventAt?: string }): ReactNode {
-  const scores = gamesText(match, match.winner ?? 'A');
+  const scores = gamesText(match);
   const note = statusNote(match);
   return (
     <HeadlineCard

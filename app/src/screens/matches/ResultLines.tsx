@@ -15,7 +15,7 @@ export function ResultFact({
   result?: MatchResult;
 }): ReactNode {
   const headline = resultHeadline(result, playerNamesOf(match));
-  return <Fact label={label} value={`${headline} (${gamesText(result, result.winner ?? 'A')})`} />;
+  return <Fact label={label} value={`${headline} (${gamesText(result)})`} />;
 }
 
 export function DisputeCards({ match }: { match: Match }): ReactNode {
