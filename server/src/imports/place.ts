@@ -61,7 +61,7 @@ function countryIn(parts: string[], usualCountry: string): string | null {
   );
 }
 
-/** A known city inside a longer part: "Lakeside Courts (Pune)", "Yokohama & Ebina". */
+/** A known city inside a longer part: "Lakeside Courts (Pune)", "Mumbai & Thane". */
 function cityWithin(part: string, countryCode: string): Omit<Address, 'venue'> | undefined {
   const named = part
     .split(/ ?[&/()] ?| and | or /)

@@ -83,6 +83,7 @@ test('a file over the limit is refused before it is sent', async () => {
 test('opened for a tournament, it sends pasted cells and keeps them when refused', async () => {
   fakeApi
     .on(tournamentsApi.detail, { name: 'Banyan Open' })
+    .on(tournamentsApi.season, () => Promise.reject(noConnection()))
     .on(drawsImport, () => Promise.reject(refusal(422, 'The file has no rows under its header.')));
   await open(`/staff/import?kind=draws&tournamentId=${TOURNAMENT_ID}`);
   expect(await screen.findByText('Banyan Open')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ export function parseDeadline(
   return parseDay(text, { order, yearOf });
 }
 
-/** The date in a note such as "Entry deadline: 12 Aug 2026. Source: …". */
+/** The date in a note such as "Entry deadline: 9 Mar 2027. Ask the club.". */
 export function findStatedDeadline(note: string): string | undefined {
   const stated = STATED_DEADLINE.exec(note);
   if (!stated) return undefined;

@@ -103,17 +103,28 @@ const NEARBY_MONTHS = [0, -1, 1, -2, 2, -3, 3];
 const seriesOf = (name: string): string =>
   nameKey(name.replace(/\b(?:20\d\d(?:-\d\d)?|\d+(?:st|nd|rd|th)|squash|the)\b/gi, ''));
 
+const COMMON_WORD =
+  /^(?:.{0,2}|\d+(?:st|nd|rd|th)?|the|and|squash|open|juniors?|masters|cup|trophy|championships?|tournament)$/;
+
+/** The words that a name keeps when it gains a sponsor or loses a typing slip. */
+const ownWordsOf = (name: string): string[] =>
+  name
+    .split(' ')
+    .map(nameKey)
+    .filter((word) => !COMMON_WORD.test(word));
+
 function lookAlikeKeys(facts: StatedFacts, monthShifts: number[]): string[] {
   const series = seriesOf(facts.name);
+  const occasion = `${cityKey(facts.city ?? '')}|${facts.startDate}|${facts.endDate}`;
   const [year = 0, month = 0] = facts.startDate.split('-').map(Number);
   return [
     ...monthShifts.map((shift) => `${series}|month ${year * 12 + month + shift}`),
     `${series}|year ${year}`,
-    ...(facts.city ? [`${cityKey(facts.city)}|${facts.startDate}|${facts.endDate}`] : []),
+    ...ownWordsOf(facts.name).map((word) => `${word}|${occasion}`),
   ];
 }
 
-/** Finds a stored tournament that a new row resembles: by name and season, or by city and dates. */
+/** Finds a stored tournament with a new row's name that season, or part of it on the same days. */
 export function lookAlikeFinder(
   unclaimed: KnownTournament[],
 ): (facts: StatedFacts) => KnownTournament | undefined {

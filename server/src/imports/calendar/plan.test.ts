@@ -133,7 +133,7 @@ describe('importing again', () => {
     'Banyan Open,Indore,12-15 Mar 2027',
     'Banyan Open,Pune,18-20 Dec 2026',
     '9th Banyan Squash Open 2027,Pune,6-9 Feb 2027',
-    'Teak Trophy,Pune,5-8 Feb 2027',
+    'Teak Bank Banyan Trophy,Pune,5-8 Feb 2027',
   ])('adds %s, and names the look-alike', async (row) => {
     expect(await reimport(FIRST, [HEAD, row])).toMatchObject({
       created: 1,
@@ -141,9 +141,9 @@ describe('importing again', () => {
     });
   });
 
-  it("adds next year's edition with no warning", async () => {
-    const report = await reimport(FIRST, [HEAD, 'Banyan Open,Pune,4-7 Feb 2028']);
-    expect(report).toMatchObject({ created: 1, warnings: [] });
+  it("adds next year's edition, or another event on the same days, with no warning", async () => {
+    const rows = ['Banyan Open,Pune,4-7 Feb 2028', 'Teak Open,Pune,5-8 Feb 2027'];
+    expect(await reimport(FIRST, [HEAD, ...rows])).toMatchObject({ created: 2, warnings: [] });
   });
 
   it('follows an ID through any change, and keeps different IDs apart', async () => {
