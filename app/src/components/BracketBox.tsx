@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Position } from '@squash/core/draws/bracket';
+import { space } from '../theme/theme';
+import { Card } from './Card';
+import { Row } from './layout';
+import { Pill } from './Pill';
+import { Text } from './Text';
+
+export interface BracketLine {
+  /** An entrant's name, or words such as "Bye" with `vacant` set. */
+  name: string;
+  vacant?: boolean;
+  seed?: number | null;
+  /** Games or rubbers won. */
+  score?: number | null;
+  won?: boolean;
+}
+
+export interface BracketCell extends Position {
+  id: string;
+  lines: [BracketLine, BracketLine];
+  /** When it is played, or how it ended. */
+  note?: string | null;
+  live?: boolean;
+  /** Draws the eye to the viewer's own match. */
+  highlighted?: boolean;
+}
+
+const spoken = ({ name, seed, score, won }: BracketLine): string =>
+  [name, seed && `seed ${seed}`, score, won && 'winner']
+    .filter((part) => part || part === 0)
+    .join(', ');
+
+function Line({ name, vacant, seed, score, won }: BracketLine): ReactNode {
+  return (
+    <Row gap="xs" spread>
+      <Text variant={won ? 'label' : 'small'} tone={vacant ? 'quiet' : 'text'} style={styles.name}>
+        {name}
+        {seed ? <Text variant="small" tone="quiet">{` [${seed}]`}</Text> : null}
+      </Text>
+      <Text variant="mono" tone={won ? 'accent' : 'quiet'}>
+        {score ?? (won ? '✓' : '')}
+      </Text>
+    </Row>
+  );
+}
+
+interface BracketBoxProps {
+  cell: BracketCell;
+  onOpen?: (id: string) => void;
+}
+
+/** One match on a draw sheet. */
+export function BracketBox({ cell, onOpen }: BracketBoxProps): ReactNode {
+  const { id, lines, note, live, highlighted } = cell;
+  return (
+    <Card
+      aria-label={[lines.map(spoken).join(' v '), live && 'Live', note].filter(Boolean).join('. ')}
+      highlighted={highlighted}
+      onPress={onOpen && (() => onOpen(id))}
+      style={styles.box}
+    >
+      <Line {...lines[0]} />
+      <Line {...lines[1]} />
+      {live && <Pill label="Live" tone="live" />}
+      {note ? (
+        <Text variant="small" tone="accent">
+          {note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.xs, padding: 10, borderRadius: space.md },
+  name: { flexShrink: 1 },
+});
