@@ -9,7 +9,7 @@ import { filterListings, type Viewpoint } from '@squash/core/tournaments/filter'
 import type { StoredTournament } from '@squash/core/tournaments/tournament';
 import { type WayOut, waysOut } from '@squash/core/tournaments/waysOut';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { ApiError } from '../api/ApiError';
 import { callApi } from '../api/client';
 import { useApiPages, useApiQuery } from '../api/hooks';
@@ -91,10 +91,15 @@ export function useViewCounts(calendar: Calendar): OptionCounts['views'] | undef
   return listings && countViews(counterFor(listings, filter, viewpoint));
 }
 
+/**
+ * For a sheet that changes one group of options. A group's counts do not depend on its own choice,
+ * so they are worked out for the filter as it was when the sheet opened, and not on every tick.
+ */
 export function useOptionCounts(calendar: Calendar): OptionCounts | undefined {
-  const { filter, viewpoint, fromServer } = calendar;
+  const { viewpoint, fromServer } = calendar;
   const { listings, today } = calendar.season;
-  const served = useServerCounts(calendar, fromServer);
+  const [filter] = useState(calendar.filter);
+  const served = useServerCounts({ ...calendar, filter }, fromServer);
   const local = useMemo(
     () => (fromServer ? undefined : listings && countOptions(listings, filter, viewpoint, today)),
     [fromServer, listings, filter, viewpoint, today],
@@ -113,10 +118,14 @@ export interface OfferedWay extends WayOut {
 async function nearestWayOut({ choices, season, viewpoint }: Calendar): Promise<OfferedWay | null> {
   for (const way of waysOut(choices)) {
     const filter = filterFor(way.choices, season.today);
+    const inSeason = filterListings(season.listings ?? [], filter, viewpoint).length;
     const count =
-      season.listings && seasonAnswers(filter, season)
-        ? filterListings(season.listings, filter, viewpoint).length
-        : (await callApi(list, { query: { ...filter, limit: 1 } })).total;
+      seasonAnswers(filter, season) && season.listings
+        ? inSeason
+        : await callApi(list, { query: { ...filter, limit: 1 } }).then(
+            ({ total }) => total,
+            () => inSeason,
+          );
     if (count > 0) return { ...way, count };
   }
   return null;
@@ -124,11 +133,9 @@ async function nearestWayOut({ choices, season, viewpoint }: Calendar): Promise<
 
 /** The nearest looser filter that gives something: undefined while looking, null if none does. */
 export function useWayOut(calendar: Calendar): OfferedWay | null | undefined {
-  const { data, isError } = useQuery({
+  return useQuery({
     queryKey: ['way out', list.path, calendar.choices],
     queryFn: () => nearestWayOut(calendar),
     gcTime: 0,
-    retry: false,
-  });
-  return isError ? null : data;
+  }).data;
 }

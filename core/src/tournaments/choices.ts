@@ -121,7 +121,7 @@ export const placeLabel = ({ city, country }: Choices): string =>
   firstAndRest(city) ?? (country ? `All ${countryName(country)}` : 'Anywhere');
 
 export const categoriesLabel = ({ category }: Choices): string =>
-  firstAndRest(category.map(categoryLabel)) ?? 'Everyone';
+  firstAndRest(category.map(categoryLabel)) ?? 'All ages';
 
 export function datesLabel({ when, from, to }: Choices): string {
   if (from && to) return daySpan(from, to);

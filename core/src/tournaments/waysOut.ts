@@ -32,10 +32,10 @@ export function waysOut(choices: Choices): WayOut[] {
     way({ category: [] }, `for ${either(category.map(categoryLabel))}`, 'in other categories'),
     way({ city: [], ...ANY_TIME }, 'here on these dates', `elsewhere${inCountry} on other dates`),
     way({ city: [], country: undefined }, inCountry.trim(), 'in other countries'),
+    way({ ...ANY_TIME, when: 'past' }, 'to come', 'in the past'),
     way({ q: '' }, `found for “${q.trim()}”`, 'without that search'),
     way(plainChoices(country), 'with these filters', `to come${inCountry}`),
     way(plainChoices(undefined), 'with these filters', 'to come in other countries'),
-    way({ ...ANY_TIME, when: 'past' }, 'to come', 'in the past'),
   ].filter((candidate, place, all) => {
     const earlier = [choices, ...all.slice(0, place).map((other) => other.choices)];
     return !earlier.some((seen) => sameChoices(seen, candidate.choices));

@@ -13,8 +13,8 @@ import { SeasonAge, SeasonNotice } from './SeasonNotice';
 import { TournamentCard } from './TournamentCard';
 
 /** A new filter paints one screenful first, however many rows the last one had drawn. */
-const FIRST_ROWS = 6;
-const MORE_ROWS = 20;
+const FIRST_ROWS = 5;
+const MORE_ROWS = 10;
 
 interface CalendarListProps {
   calendar: Calendar;
@@ -64,7 +64,8 @@ export function CalendarList({ calendar, empty }: CalendarListProps): ReactNode 
       ref={list}
       testID="tournament-list"
       data={rows}
-      keyExtractor={({ id }) => id}
+      // By place, so that a new filter refills the cards on screen instead of building new ones.
+      keyExtractor={(_, place) => `${place}`}
       renderItem={({ item, index }) => (
         <>
           {!sameMonth(item.startDate, rows[index - 1]?.startDate ?? '') && (

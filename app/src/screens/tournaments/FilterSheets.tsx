@@ -1,9 +1,9 @@
 import { CATEGORY_GROUPS, categoryLabel, sortCategories } from '@squash/core/categories/categories';
 import { cityKey, citySearch } from '@squash/core/places/cityKey';
 import { countryName } from '@squash/core/places/countries';
-import { MAX_FILTER_CITIES } from '@squash/core/tournaments/api';
+import { MAX_FILTER_CITIES, type OptionCounts } from '@squash/core/tournaments/api';
 import type { Choices } from '@squash/core/tournaments/choices';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Chooser, Field } from '../../components/fields/Field';
 import { type Option, toggled } from '../../components/option';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -48,6 +48,25 @@ function CountrySheet({ calendar, choose, onClose }: FilterSheetProps): ReactNod
   );
 }
 
+/** By city key: the pinned cities, even with nothing on, then the busiest. */
+function cityOptions(
+  pinned: string[],
+  counts: OptionCounts | undefined,
+  ownCity: string | undefined,
+): Map<string, Option> {
+  const ownKey = ownCity && cityKey(ownCity);
+  const rows = [...pinned.map((city) => ({ city, count: counts && 0 })), ...(counts?.cities ?? [])];
+  return new Map(
+    rows.map(({ city, count }) => {
+      const value = cityKey(city);
+      return [
+        value,
+        { value, label: city, count, detail: value === ownKey ? 'Your city' : undefined },
+      ];
+    }),
+  );
+}
+
 function CitySheet({
   calendar,
   choose,
@@ -64,15 +83,8 @@ function CitySheet({
     return atHome ? [user.city, ...chosen] : chosen;
   });
 
-  const cities = new Map<string, Option>();
-  for (const { city, count } of [
-    ...pinned.map((name) => ({ city: name, count: counts && 0 })),
-    ...(counts?.cities ?? []),
-  ]) {
-    const value = cityKey(city);
-    const detail = user && value === cityKey(user.city) ? 'Your city' : undefined;
-    cities.set(value, { value, label: city, count, detail });
-  }
+  const ownCity = user?.city;
+  const cities = useMemo(() => cityOptions(pinned, counts, ownCity), [pinned, counts, ownCity]);
 
   const selected = chosen.map(cityKey);
   const full = selected.length >= MAX_FILTER_CITIES;

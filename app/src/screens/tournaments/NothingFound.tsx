@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { EmptyState, Skeleton } from '../../components/states';
 import { type Calendar, useWayOut } from '../../services/tournamentsCalendar';
 
-export const WATCH_LIST_EMPTY = 'Watch list empty — browse tournaments';
-
 export const tournamentCount = (count: number): string =>
   `${count} ${count === 1 ? 'tournament' : 'tournaments'}`;
 
@@ -12,7 +10,7 @@ export function EmptyWatchList({ onBrowse }: { onBrowse: () => void }): ReactNod
   return (
     <EmptyState
       icon="bookmark-outline"
-      title={WATCH_LIST_EMPTY}
+      title="Watch list empty — browse tournaments"
       message="Bookmark a tournament to be reminded before entries close, and told if anything changes."
       action={{ label: 'Browse tournaments', onPress: onBrowse }}
     />

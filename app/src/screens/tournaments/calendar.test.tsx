@@ -3,6 +3,7 @@ import { tournamentsApi } from '@squash/core/tournaments/api';
 import { sampleTournament } from '@squash/core/tournaments/samples';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { queryClient, refreshQueries } from '../../api/queryClient';
+import { signOut } from '../../context/session';
 import { fakeApi, noConnection, refusal } from '../../testing/fakeApi';
 import { notificationCentre } from '../../testing/fakeNotifications';
 import { aUser, renderApp } from '../../testing/render';
@@ -44,6 +45,13 @@ describe('the calendar', () => {
     await press('Reset filters');
     await screen.findByText('February 2027');
     expect(cardOf('Harbour Masters').getByLabelText('26 Feb – 2 Mar 2027')).toBeTruthy();
+  });
+
+  it("lets go of an account's filters when it signs out", async () => {
+    await renderApp('/tournaments', { user });
+    await screen.findByRole('button', { name: 'Category: Girls U15' });
+    await act(async () => signOut());
+    expect(await screen.findByText('Harbour Masters')).toBeTruthy();
   });
 
   it('shows a failed load as a failure, and recovers on a retry', async () => {
@@ -141,9 +149,9 @@ describe('the tournament page', () => {
   });
 
   it('says so when the server knows no such tournament', async () => {
-    fakeApi.on(tournamentsApi.detail, ({ params }) =>
-      params.id === 'season' ? { now, complete: true, items: [] } : fail(refusal(404, 'Unknown'))(),
-    );
+    fakeApi
+      .on(tournamentsApi.detail, fail(refusal(404, 'Unknown')))
+      .on(tournamentsApi.season, { now, complete: true, items: [marina] });
     await renderApp(`/tournaments/${marina.id}`);
     expect(await screen.findByText('This tournament is not listed')).toBeTruthy();
   });

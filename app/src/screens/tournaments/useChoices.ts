@@ -6,7 +6,8 @@ import {
   toAddress,
 } from '@squash/core/tournaments/choices';
 import { HOME_COUNTRY } from '@squash/core/places/countries';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
+import { GUEST } from '../../api/storedReplies';
 import { useSession } from '../../context/session';
 import type { TabProps } from '../../navigation/params';
 import { rememberAddress, useRememberedAddress } from '../../services/tournamentsChoices';
@@ -26,7 +27,7 @@ export function useChoices({
   navigation,
 }: TabProps<'Tournaments'>): ChoiceControls | undefined {
   const { user } = useSession();
-  const owner = user?.id ?? 'guest';
+  const owner = user?.id ?? GUEST;
   const remembered = useRememberedAddress(owner);
   const { params } = route;
   const inAddress = params && ADDRESS_KEYS.some((key) => params[key]) ? params : undefined;
@@ -45,6 +46,13 @@ export function useChoices({
   useEffect(() => {
     if (choices && !inAddress && isPersonal) navigation.setParams(toAddress(choices));
   }, [choices, inAddress, isPersonal, navigation]);
+
+  // Signing out takes that account's filters out of the address.
+  const lastOwner = useRef(owner);
+  useEffect(() => {
+    if (lastOwner.current !== owner && owner === GUEST) navigation.replaceParams({});
+    lastOwner.current = owner;
+  }, [owner, navigation]);
 
   if (!choices) return undefined;
   const choose = (change: Partial<Choices>): void => {
