@@ -27,7 +27,7 @@ export function Card({ onPress, highlighted, style, ...rest }: CardProps): React
 }
 
 interface TitledCardProps extends CardProps {
-  title: string;
+  title: ReactNode;
 }
 
 /** Opens a page: a gold overline, the name in large type, then whatever describes it. */

@@ -1,7 +1,7 @@
 import { checkDraft, rowsInPlay, type ResultDraft } from '@squash/core/matches/resultDraft';
 import { PLAYER_KEYS, type PlayerNames } from '@squash/core/scoring/format';
 import { resultHeadline } from '@squash/core/scoring/resultText';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { fonts } from '../../theme/theme';
@@ -78,6 +78,7 @@ export function ResultField<Values extends FieldValues>({
           />
         </Field>
       )}
+      {fault?.game === null && <ErrorText error={fault.message} />}
       {rows.length > 0 && (
         <Field label="Game scores">
           <Row aria-hidden>
@@ -95,28 +96,30 @@ export function ResultField<Values extends FieldValues>({
             ))}
           </Row>
           {rows.map((game, row) => (
-            <Row key={row}>
-              <Text tone="quiet" style={styles.game}>
-                Game {row + 1}
-              </Text>
-              {PLAYER_KEYS.map((player) => (
-                <TextBox
-                  key={player}
-                  label={`Game ${row + 1}, ${names[player]}`}
-                  inputMode="numeric"
-                  maxLength={2}
-                  selectTextOnFocus
-                  invalid={fault?.game === row + 1}
-                  value={game[COLUMNS[player]]}
-                  onChangeText={(text) => type(row, { [COLUMNS[player]]: text })}
-                  style={[styles.cell, styles.points]}
-                />
-              ))}
-            </Row>
+            <Fragment key={row}>
+              <Row>
+                <Text tone="quiet" style={styles.game}>
+                  Game {row + 1}
+                </Text>
+                {PLAYER_KEYS.map((player) => (
+                  <TextBox
+                    key={player}
+                    label={`Game ${row + 1}, ${names[player]}`}
+                    inputMode="numeric"
+                    maxLength={2}
+                    selectTextOnFocus
+                    invalid={fault?.game === row + 1}
+                    value={game[COLUMNS[player]]}
+                    onChangeText={(text) => type(row, { [COLUMNS[player]]: text })}
+                    style={[styles.cell, styles.points]}
+                  />
+                ))}
+              </Row>
+              {fault?.game === row + 1 && <ErrorText error={fault.message} />}
+            </Fragment>
           ))}
         </Field>
       )}
-      <ErrorText error={fault?.message} />
       {result && <Text variant="strong">{resultHeadline(result, names)}</Text>}
     </>
   );

@@ -5,7 +5,7 @@ import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import type { ScreenProps } from '../../navigation/params';
 import { useDisputeMatch, useMatch } from '../../services/matches';
-import { ResultFact } from './ResultLines';
+import { ResultFact } from './DisputeCards';
 
 export default function DisputeForm({ route, navigation }: ScreenProps<'DisputeForm'>): ReactNode {
   const { id } = route.params;

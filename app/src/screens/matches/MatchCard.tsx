@@ -4,6 +4,7 @@ import { scoreOf } from '@squash/core/scoring/game';
 import { gamesText, resultHeadline } from '@squash/core/scoring/resultText';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
+import { keepScoresWhole } from '../../components/keepScoresWhole';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useUser } from '../../context/session';
@@ -20,8 +21,8 @@ export function MatchCard({ match }: { match: Match }): ReactNode {
       highlighted={match.can.confirm}
       onPress={() => navigation.push('MatchPage', { id: match.id })}
     >
-      <Text variant="strong">{resultHeadline(match, playerNamesOf(match))}</Text>
-      {scores ? <Text variant="mono">{scores}</Text> : null}
+      <Text variant="strong">{keepScoresWhole(resultHeadline(match, playerNamesOf(match)))}</Text>
+      {scores ? <Text variant="mono">{keepScoresWhole(scores)}</Text> : null}
       <Text variant="small" tone="quiet">
         {occasionOf(match)}
       </Text>

@@ -4,6 +4,7 @@ import { fullDay } from '@squash/core/tournaments/days';
 import { useMemo, type ReactNode } from 'react';
 import { HeadlineCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { keepScoresWhole } from '../../components/keepScoresWhole';
 import { sharePath } from '../../components/links';
 import { Page } from '../../components/Page';
 import { Pill } from '../../components/Pill';
@@ -18,7 +19,7 @@ import { MatchActions } from './MatchActions';
 import { MatchFacts } from './MatchFacts';
 import { MatchLog } from './MatchLog';
 import { statusNote } from './matchWording';
-import { DisputeCards } from './ResultLines';
+import { DisputeCards } from './DisputeCards';
 import { StatusPills } from './StatusPills';
 
 const DELAYED_AFTER_MS = 5 * 60_000;
@@ -35,9 +36,9 @@ function Headline({ match, lastEventAt }: { match: Match; lastEventAt?: string }
   return (
     <HeadlineCard
       overline={fullDay(match.date)}
-      title={resultHeadline(match, playerNamesOf(match))}
+      title={keepScoresWhole(resultHeadline(match, playerNamesOf(match)))}
     >
-      {scores ? <Text variant="mono">{scores}</Text> : null}
+      {scores ? <Text variant="mono">{keepScoresWhole(scores)}</Text> : null}
       <StatusPills match={match}>
         {match.status === 'live' && lastEventAt ? <DelayPill lastEventAt={lastEventAt} /> : null}
       </StatusPills>

@@ -14,7 +14,7 @@ import { Loaded } from '../../components/states';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useMatch, useSettleDispute } from '../../services/matches';
-import { DisputeCards, ResultFact } from './ResultLines';
+import { DisputeCards, ResultFact } from './DisputeCards';
 
 const DECISIONS = optionsFrom<Settlement['decision']>({
   uphold: 'It stands',

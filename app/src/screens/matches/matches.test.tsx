@@ -3,6 +3,7 @@ import { matchesApi, scoreUpdated } from '@squash/core/matches/api';
 import type { Match } from '@squash/core/matches/match';
 import { logOf } from '@squash/core/scoring/sampleLogs';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { keepScoresWhole } from '../../components/keepScoresWhole';
 import { fakeApi, noConnection, refusal } from '../../testing/fakeApi';
 import { serverEmits } from '../../testing/fakeSocket';
 import { answerNextQuestion, aUser, renderApp } from '../../testing/render';
@@ -80,7 +81,7 @@ test('history shows a retirement and the reader’s own rating change', async ()
     page(retired, aMatch({ status: 'confirmed', ratingChange: { a: 17.6, b: -8.8 } })),
   );
   await renderApp('/matches', { user });
-  expect(await screen.findByText('11–7, 5–3 retired')).toBeOnTheScreen();
+  expect(await screen.findByText(keepScoresWhole('11–7, 5–3 retired'))).toBeOnTheScreen();
   expect(screen.getByText('Meera Nair beat Asha Rao')).toBeOnTheScreen();
   expect(screen.getByText('+17.6')).toBeOnTheScreen();
 });

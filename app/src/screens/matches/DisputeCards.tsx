@@ -3,6 +3,8 @@ import { gamesText, resultHeadline, type MatchResult } from '@squash/core/scorin
 import type { ReactNode } from 'react';
 import { ReminderCard } from '../../components/Card';
 import { Fact } from '../../components/Fact';
+import { keepScoresWhole } from '../../components/keepScoresWhole';
+import { Text } from '../../components/Text';
 
 /** One version of a match's result, by default the one on record. */
 export function ResultFact({
@@ -15,7 +17,12 @@ export function ResultFact({
   result?: MatchResult;
 }): ReactNode {
   const headline = resultHeadline(result, playerNamesOf(match));
-  return <Fact label={label} value={`${headline} (${gamesText(result)})`} />;
+  return (
+    <Fact
+      label={label}
+      value={<Text>{keepScoresWhole(`${headline} (${gamesText(result)})`)}</Text>}
+    />
+  );
 }
 
 export function DisputeCards({ match }: { match: Match }): ReactNode {
