@@ -15,8 +15,13 @@ const ENDING_NOTES: Record<MatchEnding, string> = {
   conduct: 'conduct match',
 };
 
+/** A match that was played out reads from the winner's side, and any other from A's. */
+export const readFrom = ({ winner, ending }: MatchResult): PlayerKey =>
+  ending === 'played' && winner ? winner : 'A';
+
 /** "11–7, 5–3 retired". Every view uses this, so that they all show one result. */
-export function gamesText({ games, ending }: MatchResult, first: PlayerKey = 'A'): string {
+export function gamesText(result: MatchResult, first: PlayerKey = readFrom(result)): string {
+  const { games, ending } = result;
   const scores = games.map((game) => scoreText(game, first)).join(', ');
   return `${scores} ${ending ? ENDING_NOTES[ending] : ''}`.trim();
 }

@@ -1,4 +1,4 @@
-import { gamesText, resultHeadline } from '@squash/core/scoring/resultText';
+import { gamesText, readFrom, resultHeadline } from '@squash/core/scoring/resultText';
 import type { ReactNode } from 'react';
 import { HeadlineCard } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -19,7 +19,7 @@ export function ResultCard({
       title={resultHeadline(state, names)}
     >
       <Text variant="mono">{gamesText(state)}</Text>
-      {state.winner === 'B' && state.games.length > 0 && (
+      {readFrom(state) !== state.winner && state.games.length > 0 && (
         <Text variant="small" tone="quiet">
           {names.A}’s points come first.
         </Text>
