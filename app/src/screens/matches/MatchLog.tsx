@@ -12,7 +12,8 @@ import { ScoreSheet } from '../scoring/ScoreSheet';
 export function MatchLog({ match, events }: { match: Match; events: RallyEvent[] }): ReactNode {
   const state = replayMatch(match, events);
   const names = playerNamesOf(match);
-  const differs = events.length === match.eventCount && gamesText(state) !== gamesText(match);
+  const differs =
+    events.length === match.eventCount && gamesText(state, 'A') !== gamesText(match, 'A');
   return (
     <>
       <Section title="Score sheet">
