@@ -1,5 +1,6 @@
 import { matchesApi } from '@squash/core/matches/api';
 import { pointsTo } from '@squash/core/scoring/sampleLogs';
+import axe from 'axe-core';
 import { ConsolePage } from './support/consolePage';
 import { expect, test } from './support/fixtures';
 
@@ -80,6 +81,23 @@ test.describe('signed out', () => {
     await marker.point('B').click();
     await marker.expectScore(0, 1);
     await expect(marker.page.getByRole('timer')).toBeHidden();
+  });
+
+  test('the console, its result check and the summary pass an accessibility scan', async () => {
+    const faults = async () => {
+      await marker.page.evaluate(axe.source);
+      const { violations } = await marker.page.evaluate<axe.AxeResults>(
+        "axe.run({ runOnly: ['wcag2a', 'wcag2aa'] })",
+      );
+      return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+    };
+    await marker.play(pointsTo(2, 1));
+    expect(await faults()).toEqual([]);
+    await marker.chooseFromMenu('Retirement', 'Who retires? Player B');
+    await marker.button('Finalise').click();
+    expect(await faults()).toEqual([]);
+    await marker.button('Confirm result').click();
+    expect(await faults()).toEqual([]);
   });
 
   for (const [width, height] of [
@@ -164,4 +182,22 @@ test('a leader who retires loses, with the same scores in every view', async ({
     winner: 'B',
     ratingChange: null,
   });
+});
+
+test('an onlooker sees each point and change of box from the console', async ({
+  server,
+  openAs,
+}) => {
+  const marker = await new ConsolePage(
+    await openAs(await server.newPlayer('Uma Marker'), '/score'),
+  ).start();
+  await marker.point('B').click();
+  await expect(marker.banner).toContainText('Live');
+  const onlooker = await openAs(
+    await server.newPlayer('Veer Onlooker'),
+    `/matches/${marker.matchId}`,
+  );
+  await expect(onlooker.getByTestId('live-B')).toContainText('1Serving right');
+  await marker.page.getByRole('radio', { name: 'Left box' }).click();
+  await expect(onlooker.getByTestId('live-B')).toContainText('1Serving left');
 });

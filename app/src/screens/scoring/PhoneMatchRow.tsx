@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { confirm } from '../../components/confirm';
 import { IconButton } from '../../components/IconButton';
+import { keepScoresWhole } from '../../components/keepScoresWhole';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { showError } from '../../components/toast';
@@ -57,7 +58,7 @@ export const PhoneMatchRow = memo(function PhoneMatchRow({ match }: { match: Pho
         )
       }
     >
-      <Text variant="mono">{gamesText(state) || '0–0'}</Text>
+      <Text variant="mono">{keepScoresWhole(gamesText(state) || '0–0')}</Text>
       <UploadStatus {...uploadState(match, circumstances)} />
     </ListRow>
   );

@@ -91,7 +91,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    flexGrow: 1,
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/layout';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
+import { openPath } from '../../navigation/navigate';
 import type { TabProps } from '../../navigation/params';
 import { startMatch } from '../../services/scoring/actions';
 import { useLoadStatus, usePhoneMatches } from '../../services/scoring/hooks';
@@ -64,9 +65,12 @@ export default function ScoreTab({ navigation }: TabProps<'Score'>): ReactNode {
         <>
           <ScoreNotices matches={matches} />
           <MatchSetUpCard setUp={setUp} onChange={change} />
-          <Text variant="heading" role="heading" aria-level={2}>
-            On this phone
-          </Text>
+          <Row spread wrap>
+            <Text variant="heading" role="heading" aria-level={2}>
+              On this phone
+            </Text>
+            <Button kind="link" label="Record a result" onPress={() => openPath('/record-match')} />
+          </Row>
         </>
       }
       footer={

@@ -15,6 +15,11 @@ export interface Circumstances {
   unsaved: boolean;
 }
 
+const EXPLANATIONS: Partial<Record<MatchStatus, string>> = {
+  pending: 'The server has the result, and it waits to be confirmed.',
+  withdrawn: 'This result had already been entered, or it was voided.',
+};
+
 function whyWaiting(match: PhoneMatch, { userId, online, activity }: Circumstances): string | null {
   if (!match.ownerId) {
     return userId ? 'Marked signed out. Accept it to upload it.' : 'Sign in to upload it.';
@@ -36,7 +41,8 @@ export function uploadState(match: PhoneMatch, circumstances: Circumstances): Up
   }
   const settledSince = problem?.kind === 'disputed' && status !== 'disputed';
   if (problem && !settledSince) return { kind: problem.kind, detail: problem.reason };
-  if (!nextStep(match)) return { kind: status ?? 'saved', detail: null };
+  if (!nextStep(match))
+    return { kind: status ?? 'saved', detail: (status && EXPLANATIONS[status]) ?? null };
   const reason = whyWaiting(match, circumstances);
   return { kind: reason ? 'saved' : 'uploading', detail: reason };
 }
