@@ -131,6 +131,7 @@ export function OptionSheet<Value extends string | number>({
         data={shown}
         extraData={selected}
         initialNumToRender={16}
+        windowSize={4}
         keyExtractor={({ value, group }) => `${group}/${value}`}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<>{empty}</>}

@@ -85,10 +85,13 @@ function CitySheet({
 
   const ownCity = user?.city;
   const cities = useMemo(() => cityOptions(pinned, counts, ownCity), [pinned, counts, ownCity]);
+  const options = useMemo(() => {
+    const matches = citySearch(search);
+    return [...cities.values()].filter(({ value }) => matches(value));
+  }, [cities, search]);
 
   const selected = chosen.map(cityKey);
   const full = selected.length >= MAX_FILTER_CITIES;
-  const matches = citySearch(search);
   const pick = (key: string): void => {
     if (selected.includes(key)) choose({ city: chosen.filter((name) => cityKey(name) !== key) });
     else if (!full) choose({ city: [...chosen, cities.get(key)?.label ?? key] });
@@ -110,7 +113,7 @@ function CitySheet({
       }
       searchLabel="Search cities"
       onSearch={setSearch}
-      options={[...cities.values()].filter(({ value }) => matches(value))}
+      options={options}
       selected={selected}
       emptyText="No city of that name has a tournament with these filters."
       footer={<ErrorText error={full ? `Choose up to ${MAX_FILTER_CITIES} cities` : null} />}
