@@ -64,6 +64,77 @@ CREATE TABLE "alerts" (
 	CONSTRAINT "alerts_userId_key_unique" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "court_streams" (
+	"tournament_id" uuid NOT NULL,
+	"court" text NOT NULL,
+	"url" text NOT NULL,
+	CONSTRAINT "court_streams_tournament_id_court_pk" PRIMARY KEY("tournament_id","court")
+);
+--> statement-breakpoint
+CREATE TABLE "draw_matches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"round" integer NOT NULL,
+	"rounds" integer NOT NULL,
+	"slot" integer NOT NULL,
+	"best_of" integer NOT NULL,
+	"entry_a_id" uuid,
+	"entry_b_id" uuid,
+	"bye_a" boolean NOT NULL,
+	"bye_b" boolean NOT NULL,
+	"court" text,
+	"day" date,
+	"time" text,
+	"status" text NOT NULL,
+	"games" jsonb NOT NULL,
+	"winner" text,
+	"ending" text,
+	"server" text,
+	"side" text,
+	"score_at" timestamp with time zone,
+	"scheduled_at" timestamp with time zone,
+	"recorded" boolean NOT NULL,
+	"match_id" uuid,
+	CONSTRAINT "one_match_per_position" UNIQUE("tournament_id","category","round","slot"),
+	CONSTRAINT "a_finished_match_has_an_ending" CHECK (("draw_matches"."status" = 'done') = ("draw_matches"."ending" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "draw_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tournament_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"player_id" uuid,
+	"user_id" uuid,
+	"seed" integer,
+	"club" text,
+	"status" text DEFAULT 'entered' NOT NULL,
+	CONSTRAINT "one_entry_per_player" UNIQUE("tournament_id","category","player_id"),
+	CONSTRAINT "one_entry_per_account" UNIQUE("tournament_id","category","user_id"),
+	CONSTRAINT "entry_is_federation_or_local" CHECK ("draw_entries"."player_id" is null or "draw_entries"."user_id" is null)
+);
+--> statement-breakpoint
+CREATE TABLE "tournament_referees" (
+	"tournament_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "tournament_referees_tournament_id_user_id_pk" PRIMARY KEY("tournament_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "federation_players" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"federation_id" text,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "federation_players_federationId_unique" UNIQUE("federation_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"user_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	CONSTRAINT "follows_user_id_player_id_pk" PRIMARY KEY("user_id","player_id")
+);
+--> statement-breakpoint
 CREATE TABLE "match_disputes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"match_id" uuid NOT NULL,
@@ -221,6 +292,18 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "court_streams" ADD CONSTRAINT "court_streams_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_matches" ADD CONSTRAINT "draw_matches_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_matches" ADD CONSTRAINT "draw_matches_entry_a_id_draw_entries_id_fk" FOREIGN KEY ("entry_a_id") REFERENCES "public"."draw_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_matches" ADD CONSTRAINT "draw_matches_entry_b_id_draw_entries_id_fk" FOREIGN KEY ("entry_b_id") REFERENCES "public"."draw_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_matches" ADD CONSTRAINT "draw_matches_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_player_id_federation_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."federation_players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_referees" ADD CONSTRAINT "tournament_referees_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_referees" ADD CONSTRAINT "tournament_referees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_player_id_federation_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."federation_players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_raised_by_users_id_fk" FOREIGN KEY ("raised_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_player_a_id_users_id_fk" FOREIGN KEY ("player_a_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -247,6 +330,14 @@ CREATE INDEX "users_name_id_index" ON "users" USING btree ("name","id");--> stat
 CREATE INDEX "users_federation_id_index" ON "users" USING btree ("federation_id");--> statement-breakpoint
 CREATE INDEX "users_lat_lng_index" ON "users" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "draw_matches_entry_a_id_index" ON "draw_matches" USING btree ("entry_a_id");--> statement-breakpoint
+CREATE INDEX "draw_matches_entry_b_id_index" ON "draw_matches" USING btree ("entry_b_id");--> statement-breakpoint
+CREATE INDEX "draw_matches_match_id_index" ON "draw_matches" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "draw_entries_player_id_index" ON "draw_entries" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "draw_entries_user_id_index" ON "draw_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tournament_referees_user_id_index" ON "tournament_referees" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_player_per_name_without_id" ON "federation_players" USING btree ("name_key") WHERE "federation_players"."federation_id" is null;--> statement-breakpoint
+CREATE INDEX "follows_player_id_index" ON "follows" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "match_disputes_raised_by_index" ON "match_disputes" USING btree ("raised_by");--> statement-breakpoint
 CREATE INDEX "matches_of_player_a" ON "matches" USING btree ("player_a_id","date");--> statement-breakpoint
 CREATE INDEX "matches_of_player_b" ON "matches" USING btree ("player_b_id","date");--> statement-breakpoint
