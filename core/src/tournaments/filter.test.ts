@@ -18,7 +18,7 @@ fc.configureGlobal({ seed: 2027, numRuns: 150 });
 const TODAY = '2027-01-06';
 const now = Date.parse('2027-01-06T12:00:00+05:30');
 const viewpoint = { now, watched: new Set([1, 3, 5, 7].map((n) => sampleTournament(n).id)) };
-const CITIES = ['Pune', 'Mumbai', 'Delhi', 'São Paulo', 'Washington, DC'];
+const CITIES = ['Pune', 'Mumbai', 'Delhi', 'São Paulo', 'Kota, Rajasthan'];
 
 const listed = (...given: Partial<StoredTournament>[]) =>
   given.map((facts, n) => toListing(sampleTournament(n, facts))).sort(byCalendarOrder);

@@ -80,13 +80,14 @@ export function progressStages(tournament: StoredTournament, now: number): Stage
     finished: 4,
   }[status];
 
+  const missingDraw = status === 'live' || status === 'finished' ? 'not listed' : 'not out';
   let entries = 'no date yet';
   if (entryClose) entries = `${closed ? 'closed' : 'close'} ${shortDay(entryClose)}`;
   if (entryOpen && notOpenYet) entries = `open ${shortDay(entryOpen)}`;
 
   return [
     { title: 'Entries', note: entries },
-    { title: 'Draw', note: drawOut ? 'out' : 'not out' },
+    { title: 'Draw', note: drawOut ? 'out' : missingDraw },
     { title: 'Play', note: shortDay(startDate) },
     { title: 'Results', note: shortDay(endDate) },
   ].map((stage, place) => ({ ...stage, reached: place < reached }));

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ReminderCard } from '../../components/Card';
 import { Section } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
 import { ErrorState, Skeleton } from '../../components/states';
 import { useUser } from '../../context/session';
-import { useAppNavigation } from '../../navigation/navigate';
+import { openTab, useAppNavigation } from '../../navigation/navigate';
 import { useOutlook } from '../../services/tournaments';
 import { useSeason } from '../../services/tournamentsSeason';
 import { useWatchedIds } from '../../services/tournamentsWatch';
@@ -51,6 +52,14 @@ export default function TournamentOutlook(): ReactNode {
             />
           )}
         </Section>
+      )}
+      {!data.suggestion && ids.size === 0 && (
+        <ListRow
+          icon="trophy-outline"
+          title="Find your next tournament"
+          detail="Watch one, and its entry deadline shows here."
+          onPress={() => openTab('Tournaments')}
+        />
       )}
       {data.suggestion && (
         <Section title="Suggested for you">
