@@ -276,6 +276,9 @@ CREATE TABLE "clubs" (
 	"lng" double precision NOT NULL,
 	"courts" integer,
 	"address" text,
+	"source" text,
+	"licence" text,
+	"import_key" text,
 	"sample" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -286,6 +289,15 @@ CREATE TABLE "home_clubs" (
 	CONSTRAINT "home_clubs_user_id_position_pk" PRIMARY KEY("user_id","position"),
 	CONSTRAINT "home_clubs_clubId_userId_unique" UNIQUE("club_id","user_id"),
 	CONSTRAINT "up_to_three_home_clubs" CHECK ("home_clubs"."position" between 0 and 2)
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"club_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"image_url" text,
+	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +334,8 @@ ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "watches" ADD CONSTRAINT "watches_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "home_clubs" ADD CONSTRAINT "home_clubs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "home_clubs" ADD CONSTRAINT "home_clubs_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -350,5 +364,7 @@ CREATE INDEX "standing_moves" ON "rating_ledger" USING btree ("user_id","positio
 CREATE INDEX "tournament_changes_tournament_id_position_index" ON "tournament_changes" USING btree ("tournament_id","position");--> statement-breakpoint
 CREATE INDEX "tournaments_revision_id_index" ON "tournaments" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "watches_tournament_id_index" ON "watches" USING btree ("tournament_id");--> statement-breakpoint
-CREATE INDEX "clubs_city_key_name_id_index" ON "clubs" USING btree ("city_key","name","id");--> statement-breakpoint
-CREATE INDEX "clubs_name_id_index" ON "clubs" USING btree ("name","id");
+CREATE INDEX "clubs_city_key_index" ON "clubs" USING btree ("city_key");--> statement-breakpoint
+CREATE INDEX "clubs_lat_lng_index" ON "clubs" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "posts_club_id_created_at_id_index" ON "posts" USING btree ("club_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");

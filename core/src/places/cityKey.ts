@@ -98,6 +98,10 @@ const currentNames = new Map(
 /** "Mumbai" for "Bombay". Any other name comes back as it is. */
 export const currentCityName = (name: string): string => currentNames.get(foldText(name)) ?? name;
 
+/** "Bombay" for "Mumbai". */
+export const otherCityNames = (name: string): string[] =>
+  Object.hasOwn(OTHER_NAMES, name) ? (OTHER_NAMES[name] ?? []) : [];
+
 /** Equal for every way of writing one city: "BOMBAY", "Mumbai", "Mumbaï". */
 export function cityKey(name: string): string {
   const key = foldText(name);

@@ -11,7 +11,7 @@ const WELL_KNOWN_THOUSANDS = 200;
 /** How many times larger than its namesakes a city must be to need no country. */
 const CLEAR_LEAD = 3;
 
-interface Town {
+export interface Town {
   city: City;
   key: string;
   thousands: number;
@@ -43,6 +43,8 @@ function readGazetteer(): Gazetteer {
 
 let loaded: Gazetteer | undefined;
 const gazetteer = (): Gazetteer => (loaded ??= readGazetteer());
+
+export const townsLargestFirst = (): readonly Town[] => gazetteer().towns;
 
 const townsNamed = (name: string): Town[] => gazetteer().byKey.get(cityKey(name)) ?? [];
 

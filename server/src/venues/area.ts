@@ -1,13 +1,17 @@
-import { venuesApi } from '@squash/core/venues/api';
+import { registerImporter } from '../imports/importers';
 import type { Area } from '../platform/area';
 import { seedVenues } from './demo';
+import { purgePosts } from './feed';
 import { setHomeClubs } from './homeClubs';
-import { searchClubs } from './search';
+import { venueImporter } from './import/importer';
+import { venueRoutes } from './routes';
 
 export const venuesArea: Area = {
-  routes(route) {
-    route(venuesApi.list, ({ context, query }) => searchClubs(context, query));
-  },
+  start: (context) => registerImporter(context, venueImporter),
+  routes: venueRoutes,
   seedDemo: seedVenues,
-  purgeUser: (context, userId) => setHomeClubs(context, userId, []),
+  async purgeUser(context, userId) {
+    await purgePosts(context, userId);
+    await setHomeClubs(context, userId, []);
+  },
 };

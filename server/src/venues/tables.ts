@@ -11,9 +11,9 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { CLUB_TYPES } from '@squash/core/venues/api';
+import { CLUB_TYPES } from '@squash/core/venues/venue';
 import { users } from '../accounts/tables';
-import { idColumn } from '../platform/columns';
+import { idColumn, instantColumn } from '../platform/columns';
 
 export const clubs = pgTable(
   'clubs',
@@ -28,10 +28,16 @@ export const clubs = pgTable(
     lng: doublePrecision().notNull(),
     courts: integer(),
     address: text(),
+    source: text(),
+    licence: text(),
+    /** How the last import knew the venue, so that the next finds it even after an edit by hand. */
+    importKey: text(),
     sample: boolean().notNull().default(false),
   },
-  (club) => [index().on(club.cityKey, club.name, club.id), index().on(club.name, club.id)],
+  (club) => [index().on(club.cityKey), index().on(club.lat, club.lng)],
 );
+
+export type ClubRow = typeof clubs.$inferSelect;
 
 export const homeClubs = pgTable(
   'home_clubs',
@@ -49,4 +55,21 @@ export const homeClubs = pgTable(
     unique().on(home.clubId, home.userId),
     check('up_to_three_home_clubs', sql`${home.position} between 0 and 2`),
   ],
+);
+
+export const posts = pgTable(
+  'posts',
+  {
+    id: idColumn(),
+    clubId: uuid()
+      .notNull()
+      .references(() => clubs.id),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    text: text().notNull(),
+    imageUrl: text(),
+    createdAt: instantColumn().notNull(),
+  },
+  (post) => [index().on(post.clubId, post.createdAt, post.id), index().on(post.authorId)],
 );
