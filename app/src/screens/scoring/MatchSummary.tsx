@@ -56,7 +56,7 @@ function NextMove({
   circumstances: Circumstances;
 }): ReactNode {
   const { id, ownerId, receipt } = match;
-  const { userId, unsaved, activity } = circumstances;
+  const { userId, online, unsaved, activity } = circumstances;
   if (unsaved)
     return <Button kind="raised" label="Save again" onPress={() => void matchStore.save(id)} />;
   if (!userId) return <Button kind="raised" label="Sign in" onPress={() => openPath('/sign-in')} />;
@@ -64,7 +64,7 @@ function NextMove({
     return (
       <Button kind="raised" label="Upload from my account" onPress={() => acceptMatches([id])} />
     );
-  if (ownerId !== userId) return null;
+  if (ownerId !== userId || !online) return null;
   if (receipt.problem?.kind === 'refused' || activity === 'retrying') {
     return <Button kind="raised" label="Try again" onPress={() => uploadQueue.retry(id)} />;
   }

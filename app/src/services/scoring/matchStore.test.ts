@@ -103,6 +103,15 @@ describe('the store', () => {
     expect((await opened(items)).get('m')?.events).toHaveLength(1);
   });
 
+  it('writes the whole match again if storage is cleared during play', async () => {
+    const items = new Map([[KEY, encodeMatch(pointA(fresh()))]]);
+    const store = await opened(items);
+    items.clear();
+    store.edit('m', pointA);
+    await store.settled();
+    expect(decodeMatch(items.get(KEY)!)?.events).toHaveLength(2);
+  });
+
   describe('in two tabs', () => {
     async function twoTabs() {
       const items = new Map([[KEY, encodeMatch(fresh())]]);

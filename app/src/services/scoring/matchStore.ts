@@ -139,10 +139,17 @@ export class MatchStore {
     this.unsaved.delete(id);
   }
 
+  /** A match that has left storage leaves memory too, unless the marker has just added to it. */
+  private noteRemoval(id: string): void {
+    const beingMarked = this.matches.get(id)?.stamp !== this.lastStored.get(id)?.match.stamp;
+    if (beingMarked) this.lastStored.delete(id);
+    else this.drop(id);
+  }
+
   private async read(id: string): Promise<void> {
     const text = await this.storage.getItem(MATCH_KEY_PREFIX + id);
     if (text === (this.lastStored.get(id)?.text ?? null)) return;
-    if (text === null) return this.drop(id);
+    if (text === null) return this.noteRemoval(id);
     const stored = decodeMatch(text);
     if (!stored) {
       this.drop(id);
