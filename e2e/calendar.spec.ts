@@ -45,7 +45,8 @@ async function publish(server: ServerProcess, drafts = SEASON) {
   return ids;
 }
 
-const cards = (page: Page) => page.getByTestId('tournament-card').filter({ visible: true });
+// Home stays in the page under the calendar, and may hold a card too.
+const cards = (page: Page) => page.getByTestId('tournament-list').getByTestId('tournament-card');
 const expectCards = (page: Page, ...names: string[]) =>
   expect(cards(page)).toHaveText(names.map((name) => new RegExp(name)));
 const press = (page: Page, name: string | RegExp) =>
@@ -234,7 +235,7 @@ test('staff add, move and cancel a tournament, and its watcher sees each change'
   const watcher = await openAs(await server.newPlayer('Watcher'), '/watch-list');
   await expect(watcher.getByText('Watch list empty — browse tournaments')).toBeVisible();
   await press(watcher, 'Browse tournaments');
-  await watcher.getByText('Capital Cup').filter({ visible: true }).click();
+  await cards(watcher).getByText('Capital Cup').click();
   await press(watcher, 'Watch');
   await expect(watcher.getByText('Added to your watch list')).toBeVisible();
 
