@@ -342,6 +342,7 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "users_country_code_city_key_rating_id_index" ON "users" USING btree ("country_code","city_key","rating","id");--> statement-breakpoint
 CREATE INDEX "users_name_id_index" ON "users" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "users_federation_id_index" ON "users" USING btree ("federation_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_verified_account_per_federation_id" ON "users" USING btree ("federation_id") WHERE "users"."federation_verified";--> statement-breakpoint
 CREATE INDEX "users_lat_lng_index" ON "users" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "draw_matches_entry_a_id_index" ON "draw_matches" USING btree ("entry_a_id");--> statement-breakpoint

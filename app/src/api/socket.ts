@@ -51,10 +51,16 @@ function joinRoom(room: Room): () => void {
   };
 }
 
-/** Stays in a room while the component is mounted, across reconnections. */
-export function useRoom(room: Room | null): void {
-  useEffect(() => (room ? joinRoom(room) : undefined), [room]);
+/** Stays in the rooms while the component is mounted, across reconnections. */
+export function useRooms(rooms: readonly Room[]): void {
+  const names = JSON.stringify([...new Set(rooms)].sort());
+  useEffect(() => {
+    const exits = (JSON.parse(names) as Room[]).map(joinRoom);
+    return () => exits.forEach((leave) => leave());
+  }, [names]);
 }
+
+export const useRoom = (room: Room | null): void => useRooms(room ? [room] : []);
 
 export function useSocketEvent<Payload>(
   { name }: SocketEvent<Payload>,

@@ -8,6 +8,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { SKILL_LEVELS, STARTING_RATING } from '@squash/core/accounts/profile';
@@ -52,6 +53,9 @@ export const users = pgTable(
     index().on(user.countryCode, user.cityKey, user.rating, user.id),
     index().on(user.name, user.id),
     index().on(user.federationId),
+    uniqueIndex('one_verified_account_per_federation_id')
+      .on(user.federationId)
+      .where(sql`${user.federationVerified}`),
     index().on(user.lat, user.lng),
     check('minors_have_no_location', sql`not ${user.under18} or ${user.lat} is null`),
   ],

@@ -14,7 +14,7 @@ interface TournamentSheetProps {
   onClose: () => void;
 }
 
-function TournamentSheet(sheet: TournamentSheetProps): ReactNode {
+export function TournamentSheet(sheet: TournamentSheetProps): ReactNode {
   const [search, setSearch] = useState('');
   const query = useTournamentChoices(useSettled(search.trim()));
   const options = (query.data?.items ?? []).map(

@@ -7,6 +7,14 @@ import { Text } from '../../components/Text';
 import { useUser } from '../../context/session';
 import { openPath } from '../../navigation/navigate';
 
+export function RankNumber({ rank }: { rank: number }): ReactNode {
+  return (
+    <Text variant="mono" tone="accent" style={styles.rank}>
+      {rank}
+    </Text>
+  );
+}
+
 export function RankedRow({
   entry: { rank, player, rating, ratedMatches },
 }: {
@@ -17,11 +25,7 @@ export function RankedRow({
   return (
     <ListRow
       highlighted={own}
-      leading={
-        <Text variant="mono" tone="accent" style={styles.rank}>
-          {rank}
-        </Text>
-      }
+      leading={<RankNumber rank={rank} />}
       title={player.name}
       detail={[own && 'You', played, player.sample && 'Sample'].filter(Boolean).join(' · ')}
       trailing={<Text variant="mono">{ratingText(rating)}</Text>}
