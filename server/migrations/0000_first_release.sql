@@ -196,6 +196,56 @@ CREATE TABLE "milestones" (
 	"name" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "open_game_players" (
+	"game_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "open_game_players_game_id_user_id_pk" PRIMARY KEY("game_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "open_games" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"club_id" uuid NOT NULL,
+	"host_id" uuid NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"level" text NOT NULL,
+	"spots" integer NOT NULL,
+	"cancelled_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "play_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"resend_at" timestamp with time zone,
+	"changed_at" timestamp with time zone NOT NULL,
+	"unread_by" uuid,
+	CONSTRAINT "no_asking_oneself" CHECK ("play_requests"."from_id" <> "play_requests"."to_id")
+);
+--> statement-breakpoint
+CREATE TABLE "player_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"player_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"handled_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "request_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigserial NOT NULL,
+	"request_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rating_ledger" (
 	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "rating_ledger_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"match_id" uuid NOT NULL,
@@ -325,6 +375,16 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_organiser_id_users_id_fk" FOREIGN 
 ALTER TABLE "matches" ADD CONSTRAINT "matches_repeat_of_matches_id_fk" FOREIGN KEY ("repeat_of") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_game_players" ADD CONSTRAINT "open_game_players_game_id_open_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."open_games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_game_players" ADD CONSTRAINT "open_game_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_games" ADD CONSTRAINT "open_games_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "open_games" ADD CONSTRAINT "open_games_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "play_requests" ADD CONSTRAINT "play_requests_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "play_requests" ADD CONSTRAINT "play_requests_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_reports" ADD CONSTRAINT "player_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_reports" ADD CONSTRAINT "player_reports_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_messages" ADD CONSTRAINT "request_messages_request_id_play_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."play_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_messages" ADD CONSTRAINT "request_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rating_ledger" ADD CONSTRAINT "rating_ledger_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rating_ledger" ADD CONSTRAINT "rating_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rally_events" ADD CONSTRAINT "rally_events_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -360,6 +420,16 @@ CREATE INDEX "matches_entered_by" ON "matches" USING btree ("entered_by","create
 CREATE INDEX "matches_open" ON "matches" USING btree ("status","changed_at") WHERE "matches"."status" in ('live', 'disputed');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_result_per_fixture" ON "matches" USING btree ("fixture_kind","fixture_id") WHERE "matches"."status" in ('pending', 'confirmed', 'disputed');--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "open_game_players_user_id_index" ON "open_game_players" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "open_games_club_id_starts_at_index" ON "open_games" USING btree ("club_id","starts_at");--> statement-breakpoint
+CREATE INDEX "open_games_host_id_starts_at_index" ON "open_games" USING btree ("host_id","starts_at");--> statement-breakpoint
+CREATE INDEX "open_games_starts_at_index" ON "open_games" USING btree ("starts_at");--> statement-breakpoint
+CREATE INDEX "play_requests_from_id_to_id_index" ON "play_requests" USING btree ("from_id","to_id");--> statement-breakpoint
+CREATE INDEX "play_requests_to_id_changed_at_index" ON "play_requests" USING btree ("to_id","changed_at");--> statement-breakpoint
+CREATE INDEX "pending_requests" ON "play_requests" USING btree ("expires_at") WHERE "play_requests"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_standing_request_per_pair" ON "play_requests" USING btree (least("from_id", "to_id"),greatest("from_id", "to_id")) WHERE "play_requests"."status" in ('pending', 'accepted');--> statement-breakpoint
+CREATE INDEX "player_reports_created_at_id_index" ON "player_reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "request_messages_request_id_position_index" ON "request_messages" USING btree ("request_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_move_per_match" ON "rating_ledger" USING btree ("match_id","user_id") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
 CREATE INDEX "standing_moves" ON "rating_ledger" USING btree ("user_id","position") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
 CREATE INDEX "tournament_changes_tournament_id_position_index" ON "tournament_changes" USING btree ("tournament_id","position");--> statement-breakpoint

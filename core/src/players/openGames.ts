@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { playerSummary, skillLevel } from '../accounts/profile';
 import { endpoint } from '../api/endpoint';
-import { byId, instant, uuid } from '../api/fields';
+import { byId, done, instant, uuid } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 import { clubSummary } from '../venues/api';
 
@@ -59,6 +59,11 @@ export const openGamesApi = {
     reply: openGame,
   }),
   join: endpoint({ ...onGame, path: '/open-games/:id/join', summary: 'Take a spot' }),
-  leave: endpoint({ ...onGame, path: '/open-games/:id/leave', summary: 'Give up your spot' }),
+  leave: endpoint({
+    ...onGame,
+    reply: done,
+    path: '/open-games/:id/leave',
+    summary: 'Give up your spot',
+  }),
   cancel: endpoint({ ...onGame, path: '/open-games/:id/cancel', summary: 'Cancel your game' }),
 };

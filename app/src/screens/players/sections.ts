@@ -5,7 +5,7 @@ export interface PlayerSectionProps {
   player: PlayerProfile;
 }
 
-/** The parts of a player's page under the facts, in order. One with nothing to show returns null. */
+/** The parts of a player's page above the home clubs, in order. One with nothing to show returns null. */
 export const PLAYER_SECTIONS: LazyPart<PlayerSectionProps>[] = [
   { access: 'user', load: () => import('./RecordAgainst') },
 ];

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Section } from '../../components/layout';
+import { ListRow } from '../../components/ListRow';
+import { openPath } from '../../navigation/navigate';
+import { useWaitingCounts } from '../../services/players';
+import { counted } from './wording';
+
+export default function WaitingRequests(): ReactNode {
+  const { toAnswer = 0, unreadChats = 0 } = useWaitingCounts().data ?? {};
+  if (toAnswer + unreadChats === 0) return null;
+  return (
+    <Section title="Play requests">
+      {toAnswer > 0 && (
+        <ListRow
+          icon="people-outline"
+          title={`${counted(toAnswer, 'request', 'requests')} to answer`}
+          onPress={() => openPath('/requests')}
+        />
+      )}
+      {unreadChats > 0 && (
+        <ListRow
+          icon="chatbubbles-outline"
+          title={counted(unreadChats, 'unread chat', 'unread chats')}
+          onPress={() => openPath('/requests?box=accepted')}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,146 @@
+import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import type { Page, PageQuery } from '@squash/core/api/paging';
+import type { ClubGroup, NearbyQuery } from '@squash/core/players/api';
+import { loadPlayers } from '../accounts/playerSummaries';
+import { readUser } from '../accounts/profiles';
+import { users } from '../accounts/tables';
+import { meetableBy } from '../accounts/visibility';
+import { recentMatchCount } from '../matches/history';
+import type { Context } from '../platform/context';
+import { keyset, type Keyset } from '../platform/keyset';
+import { rowsOf } from '../platform/sql';
+import { homeClubsOf } from '../venues/homeClubs';
+import { clubs, homeClubs } from '../venues/tables';
+import { kilometresFrom } from './distance';
+import { neighbourhoodOf, rememberLocation } from './neighbourhood';
+import { standingRequestsWith } from './requestRows';
+
+/** Groups go by place: the viewer's clubs, local clubs by metres, other clubs by metres, no club. */
+const FAR_CLUBS = 100_000_000;
+const NO_CLUB = 2 * FAR_CLUBS;
+const NIL_ID = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
+
+interface Search {
+  query: PageQuery;
+  /** Conditions on `users` and on `clubs`. */
+  listed: SQL | undefined;
+  local: SQL;
+  /** A club's place in the order, within its own kind. */
+  place: SQL;
+}
+
+interface NearbyRow {
+  cursor: string;
+  id: string;
+  level: (typeof users.$inferSelect)['level'];
+  rating: number;
+  played: number;
+  club: ClubGroup['club'];
+}
+
+/** Both queries below give their rows these names. */
+const inOrder = (query: PageQuery): Keyset =>
+  keyset(query, 'asc', [sql`place`, sql`club_id`, sql`-played`, sql`id`]);
+
+const firstHomeClub = and(eq(homeClubs.userId, users.id), eq(homeClubs.position, 0));
+const playedCount = (context: Context): SQL => sql`(${recentMatchCount(context, users.id)})::int`;
+const clubJson = sql`json_build_object('id', ${clubs.id}, 'name', ${clubs.name}, 'city', ${clubs.city})`;
+
+/**
+ * Walks the local clubs in order and stops when the page is full, so that a page in a city of
+ * 20,000 players costs little more than one in a town. `offset 0` keeps the planner to that walk.
+ */
+function atLocalClubs(context: Context, search: Search): Promise<NearbyRow[]> {
+  const { query, listed, local, place } = search;
+  const paging = inOrder(query);
+  // 1 sorts after any `-played`, so this keeps the club in which the last page ended.
+  const fromCursorClub = keyset(query, 'asc', [place, clubs.id, sql`1`, NIL_ID]).after;
+  return rowsOf<NearbyRow>(
+    context,
+    sql`select member.*, ${paging.cursor} as cursor,
+        (select ${clubJson} from ${clubs} where ${clubs.id} = club_id) as club
+      from (
+        select ${clubs.id} as club_id, ${place} as place from ${clubs}
+        where ${and(local, fromCursorClub)} order by 2, 1 offset 0
+      ) local_club
+      cross join lateral (
+        select player.* from ${homeClubs} cross join lateral (
+          select ${users.id}, ${users.level}, ${users.rating}, ${playedCount(context)} as played
+          from ${users} where ${and(firstHomeClub, listed)} offset 0
+        ) player
+        where ${homeClubs.clubId} = local_club.club_id offset 0
+      ) member
+      where ${paging.after ?? sql`true`}
+      order by ${sql.join(paging.order, sql`, `)} limit ${paging.limit}`,
+  );
+}
+
+/** Visitors whose club is elsewhere, then players with no club. */
+function atOtherClubs(context: Context, search: Search): Promise<NearbyRow[]> {
+  const { query, listed, local, place } = search;
+  const paging = inOrder(query);
+  return rowsOf<NearbyRow>(
+    context,
+    sql`select id, level, rating, played, club, ${paging.cursor} as cursor
+      from (
+        select ${users.id}, ${users.level}, ${users.rating}, ${playedCount(context)} as played,
+          coalesce(${clubs.id}, ${NIL_ID}) as club_id,
+          case when ${clubs.id} is not null then ${clubJson} end as club,
+          case when ${clubs.id} is null then ${NO_CLUB}::int else ${FAR_CLUBS} + ${place} end as place
+        from ${users}
+        left join ${homeClubs} on ${firstHomeClub}
+        left join ${clubs} on ${clubs.id} = ${homeClubs.clubId}
+        where ${and(listed, sql`${local} is not true`)} offset 0
+      ) player
+      where ${paging.after ?? sql`true`}
+      order by ${sql.join(paging.order, sql`, `)} limit ${paging.limit}`,
+  );
+}
+
+async function groupByClub(
+  context: Context,
+  viewerId: string,
+  rows: NearbyRow[],
+): Promise<ClubGroup[]> {
+  const ids = rows.map(({ id }) => id);
+  const summaryOf = await loadPlayers(context, ids);
+  const requests = await standingRequestsWith(context, viewerId, ids);
+  const groups = new Map<string | undefined, ClubGroup>();
+  for (const { id, level, rating, played, club } of rows) {
+    const group = groups.get(club?.id) ?? { club, players: [] };
+    const request = requests.get(id) ?? null;
+    group.players.push({ ...summaryOf(id), level, rating, recentMatches: played, request });
+    groups.set(club?.id, group);
+  }
+  return [...groups.values()];
+}
+
+/** Each player appears once, under the first of their home clubs, the most active first. */
+export async function nearbyPlayers(
+  context: Context,
+  viewerId: string,
+  { lat, lng, ...query }: NearbyQuery,
+): Promise<Page<ClubGroup>> {
+  const viewer = await readUser(context, viewerId);
+  if (viewer.under18) return { items: [], nextCursor: null };
+  const here = lat !== undefined && lng !== undefined ? { lat, lng } : null;
+  if (here) await rememberLocation(context, viewer, here);
+
+  const around = neighbourhoodOf(viewer, here);
+  const ownClubIds = (await homeClubsOf(context, viewerId)).map(({ id }) => id);
+  const own = inArray(clubs.id, ownClubIds);
+  const metres = around.centre
+    ? sql`(1000 * ${kilometresFrom(around.centre, clubs)})::int`
+    : sql`0`;
+  const search: Search = {
+    query,
+    listed: and(around.players, ne(users.id, viewerId), meetableBy(viewerId)),
+    local: sql`(${own} or ${around.clubs})`,
+    place: sql`(case when ${own} then -1 else ${metres} end)`,
+  };
+
+  const rows = await atLocalClubs(context, search);
+  if (rows.length <= query.limit) rows.push(...(await atOtherClubs(context, search)));
+  const { items, nextCursor } = inOrder(query).page(rows, (row) => row);
+  return { items: await groupByClub(context, viewerId, items), nextCursor };
+}
