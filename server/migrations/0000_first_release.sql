@@ -129,10 +129,47 @@ CREATE TABLE "federation_players" (
 	CONSTRAINT "federation_players_federationId_unique" UNIQUE("federation_id")
 );
 --> statement-breakpoint
+CREATE TABLE "federation_ranks" (
+	"player_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"month" text NOT NULL,
+	"rank" integer NOT NULL,
+	"points" double precision,
+	CONSTRAINT "federation_ranks_player_id_category_month_pk" PRIMARY KEY("player_id","category","month")
+);
+--> statement-breakpoint
+CREATE TABLE "federation_titles" (
+	"year" integer NOT NULL,
+	"category" text NOT NULL,
+	"tournament_key" text NOT NULL,
+	"tournament_name" text NOT NULL,
+	"player_id" uuid NOT NULL,
+	CONSTRAINT "federation_titles_year_category_tournament_key_pk" PRIMARY KEY("year","category","tournament_key")
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"user_id" uuid NOT NULL,
 	"player_id" uuid NOT NULL,
 	CONSTRAINT "follows_user_id_player_id_pk" PRIMARY KEY("user_id","player_id")
+);
+--> statement-breakpoint
+CREATE TABLE "federation_ranking_lists" (
+	"category" text NOT NULL,
+	"month" text NOT NULL,
+	CONSTRAINT "federation_ranking_lists_category_month_pk" PRIMARY KEY("category","month")
+);
+--> statement-breakpoint
+CREATE TABLE "squore_feeds" (
+	"tournament_id" uuid PRIMARY KEY NOT NULL,
+	"secret" text NOT NULL,
+	CONSTRAINT "squore_feeds_secret_unique" UNIQUE("secret")
+);
+--> statement-breakpoint
+CREATE TABLE "squore_results" (
+	"draw_match_id" uuid PRIMARY KEY NOT NULL,
+	"result" jsonb NOT NULL,
+	"submitted" boolean NOT NULL,
+	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "match_disputes" (
@@ -364,8 +401,12 @@ ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_player_id_federation_pla
 ALTER TABLE "draw_entries" ADD CONSTRAINT "draw_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournament_referees" ADD CONSTRAINT "tournament_referees_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournament_referees" ADD CONSTRAINT "tournament_referees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "federation_ranks" ADD CONSTRAINT "federation_ranks_player_id_federation_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."federation_players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "federation_titles" ADD CONSTRAINT "federation_titles_player_id_federation_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."federation_players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_player_id_federation_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."federation_players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "squore_feeds" ADD CONSTRAINT "squore_feeds_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "squore_results" ADD CONSTRAINT "squore_results_draw_match_id_draw_matches_id_fk" FOREIGN KEY ("draw_match_id") REFERENCES "public"."draw_matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_raised_by_users_id_fk" FOREIGN KEY ("raised_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_player_a_id_users_id_fk" FOREIGN KEY ("player_a_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -412,6 +453,8 @@ CREATE INDEX "draw_entries_player_id_index" ON "draw_entries" USING btree ("play
 CREATE INDEX "draw_entries_user_id_index" ON "draw_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tournament_referees_user_id_index" ON "tournament_referees" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_player_per_name_without_id" ON "federation_players" USING btree ("name_key") WHERE "federation_players"."federation_id" is null;--> statement-breakpoint
+CREATE INDEX "federation_ranks_month_category_rank_index" ON "federation_ranks" USING btree ("month","category","rank");--> statement-breakpoint
+CREATE INDEX "federation_titles_player_id_index" ON "federation_titles" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "follows_player_id_index" ON "follows" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "match_disputes_raised_by_index" ON "match_disputes" USING btree ("raised_by");--> statement-breakpoint
 CREATE INDEX "matches_of_player_a" ON "matches" USING btree ("player_a_id","date");--> statement-breakpoint

@@ -27,6 +27,7 @@ export const feedMatch = z.object({
   court: z.string().optional(),
   division: z.string(),
   round: z.string(),
+  numberOfGamesToWinMatch: z.number(),
   A: feedPlayer,
   B: feedPlayer,
 });

@@ -3,7 +3,7 @@ import { nameKey } from '@squash/core/imports/cells/text';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import { inBatches } from '../platform/sql';
-import { federationPlayers, follows } from './tables';
+import { federationPlayers, follows, type FederationPlayerRow } from './tables';
 
 export interface NamedPlayer {
   name: string;
@@ -16,37 +16,47 @@ export interface NamedPlayer {
 export const identityOf = ({ name, federationId }: NamedPlayer): string =>
   federationId ? `id:${federationId}` : `name:${nameKey(name)}`;
 
-/** Makes a record for each player who has none, and returns a look-up of the records' IDs. */
-export async function findOrCreatePlayers(
+const distinct = (named: readonly NamedPlayer[]): NamedPlayer[] => [
+  ...new Map(named.map((player) => [identityOf(player), player])).values(),
+];
+
+/** The records that these players have, by `identityOf`. */
+export async function findPlayers(
   { db }: Context,
   named: readonly NamedPlayer[],
+): Promise<Map<string, FederationPlayerRow>> {
+  const records = new Map<string, FederationPlayerRow>();
+  for (const batch of inBatches(distinct(named))) {
+    const ids = batch.flatMap(({ federationId }) => federationId ?? []);
+    const names = batch.map(({ name }) => nameKey(name));
+    const byId = inArray(federationPlayers.federationId, ids);
+    const byName = and(
+      isNull(federationPlayers.federationId),
+      inArray(federationPlayers.nameKey, names),
+    );
+    for (const row of await db.select().from(federationPlayers).where(or(byId, byName))) {
+      records.set(identityOf(row), row);
+    }
+  }
+  return records;
+}
+
+/** Makes a record for each player who has none, and returns a look-up of the records' IDs. */
+export async function findOrCreatePlayers(
+  context: Context,
+  named: readonly NamedPlayer[],
 ): Promise<(player: NamedPlayer) => string> {
-  const distinct = new Map(named.map((player) => [identityOf(player), player]));
-  const ids = new Map<string, string>();
-  for (const batch of inBatches([...distinct.values()])) {
+  for (const batch of inBatches(distinct(named))) {
     const rows = batch.map(({ name, federationId, sample }) => ({
       name,
       federationId,
       sample,
       nameKey: nameKey(name),
     }));
-    await db.insert(federationPlayers).values(rows).onConflictDoNothing();
-    const byId = inArray(
-      federationPlayers.federationId,
-      rows.flatMap((row) => row.federationId ?? []),
-    );
-    const byName = and(
-      isNull(federationPlayers.federationId),
-      inArray(
-        federationPlayers.nameKey,
-        rows.map((row) => row.nameKey),
-      ),
-    );
-    for (const row of await db.select().from(federationPlayers).where(or(byId, byName))) {
-      ids.set(identityOf(row), row.id);
-    }
+    await context.db.insert(federationPlayers).values(rows).onConflictDoNothing();
   }
-  return (player) => found(ids.get(identityOf(player)), 'Player');
+  const records = await findPlayers(context, named);
+  return (player) => found(records.get(identityOf(player)), 'Player').id;
 }
 
 /** The accounts that follow each of these federation players. */

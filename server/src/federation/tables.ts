@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Category } from '@squash/core/categories/categories';
 import { users } from '../accounts/tables';
 import { idColumn } from '../platform/columns';
 
@@ -38,3 +49,48 @@ export const follows = pgTable(
     index().on(follow.playerId),
   ],
 );
+
+export const federationRanks = pgTable(
+  'federation_ranks',
+  {
+    playerId: uuid()
+      .notNull()
+      .references(() => federationPlayers.id),
+    category: text().$type<Category>().notNull(),
+    /** `YYYY-MM` */
+    month: text().notNull(),
+    rank: integer().notNull(),
+    points: doublePrecision(),
+  },
+  (rank) => [
+    primaryKey({ columns: [rank.playerId, rank.category, rank.month] }),
+    index().on(rank.month, rank.category, rank.rank),
+  ],
+);
+export type RankRow = typeof federationRanks.$inferSelect;
+
+/** The months that each category has ranks for, so that listing them reads no ranks. */
+export const rankingLists = pgTable(
+  'federation_ranking_lists',
+  { category: text().$type<Category>().notNull(), month: text().notNull() },
+  (list) => [primaryKey({ columns: [list.category, list.month] })],
+);
+
+export const federationTitles = pgTable(
+  'federation_titles',
+  {
+    year: integer().notNull(),
+    category: text().$type<Category>().notNull(),
+    /** The tournament's name in the form that files are compared by. */
+    tournamentKey: text().notNull(),
+    tournamentName: text().notNull(),
+    playerId: uuid()
+      .notNull()
+      .references(() => federationPlayers.id),
+  },
+  (title) => [
+    primaryKey({ columns: [title.year, title.category, title.tournamentKey] }),
+    index().on(title.playerId),
+  ],
+);
+export type TitleRow = typeof federationTitles.$inferSelect;

@@ -4,6 +4,7 @@ import { tournamentsApi } from '@squash/core/tournaments/api';
 import { countOptions } from '@squash/core/tournaments/counts';
 import type { Listing, Viewpoint } from '@squash/core/tournaments/filter';
 import type { Caller, Context } from '../platform/context';
+import { publicOrigin } from '../platform/publicOrigin';
 import { found, Refusal } from '../platform/refusal';
 import type { RegisterRoute } from '../platform/route';
 import { addTournament, editTournament } from './byHand';
@@ -32,7 +33,7 @@ async function viewpointOf(
 }
 
 function sendCalendar(context: Context, reply: FastifyReply, listings: Listing[]): FastifyReply {
-  const origin = context.config.publicUrl ?? `${reply.request.protocol}://${reply.request.host}`;
+  const origin = publicOrigin(context, reply.request);
   return reply.type('text/calendar; charset=utf-8').send(calendarText(context, listings, origin));
 }
 
