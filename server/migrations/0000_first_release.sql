@@ -159,6 +159,31 @@ CREATE TABLE "federation_ranking_lists" (
 	CONSTRAINT "federation_ranking_lists_category_month_pk" PRIMARY KEY("category","month")
 );
 --> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ladder_id" uuid NOT NULL,
+	"challenger_id" uuid NOT NULL,
+	"defender_id" uuid NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"deadline" timestamp with time zone NOT NULL,
+	"awarded" jsonb,
+	CONSTRAINT "no_challenging_oneself" CHECK ("challenges"."challenger_id" <> "challenges"."defender_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ladder_players" (
+	"ladder_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"rung" integer NOT NULL,
+	CONSTRAINT "ladder_players_ladder_id_user_id_pk" PRIMARY KEY("ladder_id","user_id"),
+	CONSTRAINT "ladder_players_ladderId_rung_unique" UNIQUE("ladder_id","rung")
+);
+--> statement-breakpoint
+CREATE TABLE "ladders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"club_id" uuid NOT NULL,
+	CONSTRAINT "ladders_clubId_unique" UNIQUE("club_id")
+);
+--> statement-breakpoint
 CREATE TABLE "squore_feeds" (
 	"tournament_id" uuid PRIMARY KEY NOT NULL,
 	"secret" text NOT NULL,
@@ -405,6 +430,12 @@ ALTER TABLE "federation_ranks" ADD CONSTRAINT "federation_ranks_player_id_federa
 ALTER TABLE "federation_titles" ADD CONSTRAINT "federation_titles_player_id_federation_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."federation_players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_player_id_federation_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."federation_players"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_ladder_id_ladders_id_fk" FOREIGN KEY ("ladder_id") REFERENCES "public"."ladders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_challenger_id_users_id_fk" FOREIGN KEY ("challenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_defender_id_users_id_fk" FOREIGN KEY ("defender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ladder_players" ADD CONSTRAINT "ladder_players_ladder_id_ladders_id_fk" FOREIGN KEY ("ladder_id") REFERENCES "public"."ladders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ladder_players" ADD CONSTRAINT "ladder_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ladders" ADD CONSTRAINT "ladders_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "squore_feeds" ADD CONSTRAINT "squore_feeds_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "squore_results" ADD CONSTRAINT "squore_results_draw_match_id_draw_matches_id_fk" FOREIGN KEY ("draw_match_id") REFERENCES "public"."draw_matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -456,6 +487,11 @@ CREATE UNIQUE INDEX "one_player_per_name_without_id" ON "federation_players" USI
 CREATE INDEX "federation_ranks_month_category_rank_index" ON "federation_ranks" USING btree ("month","category","rank");--> statement-breakpoint
 CREATE INDEX "federation_titles_player_id_index" ON "federation_titles" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "follows_player_id_index" ON "follows" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "challenges_challenger_id_index" ON "challenges" USING btree ("challenger_id");--> statement-breakpoint
+CREATE INDEX "challenges_defender_id_index" ON "challenges" USING btree ("defender_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_challenge_made" ON "challenges" USING btree ("ladder_id","challenger_id") WHERE "challenges"."status" = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_challenge_received" ON "challenges" USING btree ("ladder_id","defender_id") WHERE "challenges"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "ladder_players_user_id_index" ON "ladder_players" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "match_disputes_raised_by_index" ON "match_disputes" USING btree ("raised_by");--> statement-breakpoint
 CREATE INDEX "matches_of_player_a" ON "matches" USING btree ("player_a_id","date");--> statement-breakpoint
 CREATE INDEX "matches_of_player_b" ON "matches" USING btree ("player_b_id","date");--> statement-breakpoint
