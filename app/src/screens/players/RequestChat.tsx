@@ -3,7 +3,9 @@ import type { PlayRequest } from '@squash/core/players/requests';
 import { useMemo, type ReactNode } from 'react';
 import { ChatThread } from '../../components/chat/ChatThread';
 import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/layout';
 import { Page } from '../../components/Page';
+import { SampleTag } from '../../components/Pill';
 import { EmptyState, Loaded } from '../../components/states';
 import { openPath, useHeader } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
@@ -12,7 +14,7 @@ import { PhoneButton } from './RequestActions';
 import { RequestCard } from './RequestCard';
 
 function OpenChat({ request }: { request: PlayRequest }): ReactNode {
-  const { id, name } = request.player;
+  const { id, name, sample } = request.player;
   const chat = useRequestChat(request.id, useIsFocused());
   const right = useMemo(
     () => (
@@ -28,7 +30,18 @@ function OpenChat({ request }: { request: PlayRequest }): ReactNode {
   return (
     <ChatThread
       chat={chat}
-      header={<PhoneButton request={request} />}
+      header={
+        <Row>
+          <Column grow>
+            <PhoneButton request={request} />
+          </Column>
+          {sample && (
+            <Column>
+              <SampleTag />
+            </Column>
+          )}
+        </Row>
+      }
       empty={{
         icon: 'chatbubble-outline',
         title: 'Say hello and fix a time',
