@@ -140,17 +140,28 @@ test('a second tab opens on the same score, and neither loses a point of the oth
     .toMatchObject({ status: 'live', games: [{ a: 5, b: 4 }], eventCount: 9 });
 });
 
-test('a full storage is shown, and the point is saved once there is room', async ({ openAs }) => {
-  const marker = await new ConsolePage(await openAs(null, '/score')).start();
-  await marker.page.evaluate(() => {
+const fillStorage = (page: Page, key: string) =>
+  page.evaluate((key) => {
     for (let size = 2 ** 23; size >= 1; size /= 2) {
       try {
-        localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
+        localStorage.setItem(key, (localStorage.getItem(key) ?? '') + 'x'.repeat(size));
       } catch {
         continue;
       }
     }
-  });
+  }, key);
+
+test('cached replies give way to a point when storage is full', async ({ openAs }) => {
+  const marker = await new ConsolePage(await openAs(null, '/score')).start();
+  await fillStorage(marker.page, 'cache.v1.public-large');
+  await marker.point('A').click();
+  await expect.poll(() => marker.storedEvents()).toHaveLength(1);
+  await expect(marker.banner).toContainText('1 rally saved on this phone');
+});
+
+test('a full storage is shown, and the point is saved once there is room', async ({ openAs }) => {
+  const marker = await new ConsolePage(await openAs(null, '/score')).start();
+  await fillStorage(marker.page, 'filler');
   await marker.point('A').click();
   await expect(marker.banner).toContainText('Not saved');
   await marker.page.evaluate(() => localStorage.removeItem('filler'));

@@ -4,8 +4,9 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import { credentials } from './credentials';
 
 const KEPT_FOR_MS = 180 * 24 * 60 * 60_000;
-const PUBLIC_PREFIX = 'cache.v1.public';
-const PERSONAL_PREFIX = 'cache.v1.personal';
+const PREFIX = 'cache.v1';
+const PUBLIC_PREFIX = `${PREFIX}.public`;
+const PERSONAL_PREFIX = `${PREFIX}.personal`;
 
 /** First part of the key of a reply to someone who is signed out. */
 export const GUEST = 'guest';
@@ -51,7 +52,20 @@ const personalPersister = persisterUnder(PERSONAL_PREFIX, (key) =>
 export const persisterFor = (endpoint: Endpoint): Persister =>
   endpoint.access === 'public' ? publicPersister : personalPersister;
 
-export async function forgetStoredPersonalReplies(): Promise<void> {
+async function forgetStoredReplies(prefix: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PERSONAL_PREFIX)));
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+}
+
+export const forgetStoredPersonalReplies = (): Promise<void> =>
+  forgetStoredReplies(PERSONAL_PREFIX);
+
+/** Stores what exists nowhere else. In a full store, replies that can be fetched again give way. */
+export async function storeUnsentWork(key: string, text: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch {
+    await forgetStoredReplies(PREFIX);
+    await AsyncStorage.setItem(key, text);
+  }
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { messageOf } from '../api/ApiError';
 import { createStore, useStore } from '../api/store';
 import { colors, radius, space } from '../theme/theme';
+import { keepScoresWhole } from './keepScoresWhole';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 4500;
@@ -27,7 +28,7 @@ export function ToastHost(): ReactNode {
   }, [toast]);
   return (
     <View role="status" style={[styles.frame, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      {toast && <Text style={styles.toast}>{toast.text}</Text>}
+      {toast && <Text style={styles.toast}>{keepScoresWhole(toast.text)}</Text>}
     </View>
   );
 }

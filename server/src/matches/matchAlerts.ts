@@ -32,12 +32,15 @@ export async function alertAbout(
   const result = `${resultHeadline(row, names)} (${gamesText(row)})`;
   const alert = {
     kind,
-    text: text(nameOf(actorId, 'The organisers'), result),
     link: `/matches/${row.id}`,
     mentions,
   };
   await raiseAlerts(
     context,
-    recipients.map((userId) => ({ ...alert, userId })),
+    recipients.map((userId) => ({
+      ...alert,
+      userId,
+      text: text(userId === actorId ? 'You' : nameOf(actorId, 'The organisers'), result),
+    })),
   );
 }

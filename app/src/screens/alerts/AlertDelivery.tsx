@@ -6,7 +6,7 @@ import { usePollInterval, useSocketEvent } from '../../api/socket';
 import { useStore } from '../../api/store';
 import { showToast } from '../../components/toast';
 import { useUser } from '../../context/session';
-import { openPath } from '../../navigation/navigate';
+import { navigationRef, openPath } from '../../navigation/navigate';
 import {
   deliverAlerts,
   forgetDeliveries,
@@ -16,6 +16,11 @@ import {
 } from '../../services/alertDelivery';
 import { useAlerts } from '../../services/alerts';
 import { notifier } from '../../services/notifier/notifier';
+
+/** A marker's eyes are on the court, and a toast would cover the decision buttons. */
+function showInApp({ text }: { text: string }): void {
+  if (navigationRef.getCurrentRoute()?.name !== 'MarkedMatch') showToast(text);
+}
 
 /** Hands the account's alerts and reminders to the notifier for as long as it is signed in. */
 export default function AlertDelivery(): null {
@@ -30,7 +35,7 @@ export default function AlertDelivery(): null {
 
   useEffect(() => {
     if (!alerts) return;
-    deliverAlerts(alerts, mutedAlertKinds, ({ text }) => showToast(text)).catch(console.warn);
+    deliverAlerts(alerts, mutedAlertKinds, showInApp).catch(console.warn);
   }, [alerts, mutedAlertKinds]);
 
   useEffect(() => {

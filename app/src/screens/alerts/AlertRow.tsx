@@ -2,6 +2,7 @@ import { ALERT_TITLES, type Alert, type AlertKind } from '@squash/core/alerts/ap
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import type { IconName } from '../../components/Icon';
+import { keepScoresWhole } from '../../components/keepScoresWhole';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { openPath } from '../../navigation/navigate';
@@ -40,7 +41,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
       highlighted={!alert.read}
       onPress={alert.link || !alert.read ? open : undefined}
     >
-      <Text>{alert.text}</Text>
+      <Text>{keepScoresWhole(alert.text)}</Text>
       <Text variant="small" tone={alert.read ? 'quiet' : 'accent'}>
         {alert.read ? '' : 'New · '}
         {format(alert.createdAt, 'EEE d MMM, HH:mm')}

@@ -79,7 +79,9 @@ it('shows a write that failed until one succeeds', async () => {
   await renderApp('/score');
   await tap('Start match');
   await screen.findByText(/0 rallies saved/);
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+  // Once at first, and again after the cached replies have made room.
+  const full = new Error('Disk full');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(full).mockRejectedValueOnce(full);
   await tap(/^Point A/);
   await tap(/Not saved/);
   expect(screen.getByText(/1 rally saved on this phone/)).toBeTruthy();
