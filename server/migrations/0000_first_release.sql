@@ -184,6 +184,62 @@ CREATE TABLE "ladders" (
 	CONSTRAINT "ladders_clubId_unique" UNIQUE("club_id")
 );
 --> statement-breakpoint
+CREATE TABLE "leagues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"season" text NOT NULL,
+	"organiser_id" uuid NOT NULL,
+	"group_count" integer NOT NULL,
+	"rubbers_per_tie" integer NOT NULL,
+	"best_of" integer NOT NULL,
+	"time_zone" text NOT NULL,
+	"knockout_lines" jsonb,
+	"sample" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"fixtures_at" timestamp with time zone,
+	"finished" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "league_rubbers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tie_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"result" jsonb,
+	"match_id" uuid,
+	CONSTRAINT "league_rubbers_tieId_position_unique" UNIQUE("tie_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "league_teams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"league_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"group_number" integer NOT NULL,
+	"captain_id" uuid NOT NULL,
+	"player_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "league_ties" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"league_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"round" integer NOT NULL,
+	"slot" integer NOT NULL,
+	"home_team_id" uuid NOT NULL,
+	"away_team_id" uuid NOT NULL,
+	"scheduled_at" timestamp with time zone,
+	"venue_id" uuid,
+	"home_line_up" uuid[],
+	"away_line_up" uuid[],
+	"referee_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"finalised_at" timestamp with time zone,
+	"awarded_to" text,
+	"begun" boolean DEFAULT false NOT NULL,
+	"tally" jsonb NOT NULL,
+	"winner" text,
+	CONSTRAINT "league_ties_leagueId_stage_round_slot_unique" UNIQUE("league_id","stage","round","slot"),
+	CONSTRAINT "two_different_teams" CHECK ("league_ties"."home_team_id" <> "league_ties"."away_team_id")
+);
+--> statement-breakpoint
 CREATE TABLE "squore_feeds" (
 	"tournament_id" uuid PRIMARY KEY NOT NULL,
 	"secret" text NOT NULL,
@@ -436,6 +492,15 @@ ALTER TABLE "challenges" ADD CONSTRAINT "challenges_defender_id_users_id_fk" FOR
 ALTER TABLE "ladder_players" ADD CONSTRAINT "ladder_players_ladder_id_ladders_id_fk" FOREIGN KEY ("ladder_id") REFERENCES "public"."ladders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ladder_players" ADD CONSTRAINT "ladder_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ladders" ADD CONSTRAINT "ladders_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leagues" ADD CONSTRAINT "leagues_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_rubbers" ADD CONSTRAINT "league_rubbers_tie_id_league_ties_id_fk" FOREIGN KEY ("tie_id") REFERENCES "public"."league_ties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_rubbers" ADD CONSTRAINT "league_rubbers_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_teams" ADD CONSTRAINT "league_teams_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_teams" ADD CONSTRAINT "league_teams_captain_id_users_id_fk" FOREIGN KEY ("captain_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_ties" ADD CONSTRAINT "league_ties_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_ties" ADD CONSTRAINT "league_ties_home_team_id_league_teams_id_fk" FOREIGN KEY ("home_team_id") REFERENCES "public"."league_teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_ties" ADD CONSTRAINT "league_ties_away_team_id_league_teams_id_fk" FOREIGN KEY ("away_team_id") REFERENCES "public"."league_teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_ties" ADD CONSTRAINT "league_ties_venue_id_clubs_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."clubs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "squore_feeds" ADD CONSTRAINT "squore_feeds_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "squore_results" ADD CONSTRAINT "squore_results_draw_match_id_draw_matches_id_fk" FOREIGN KEY ("draw_match_id") REFERENCES "public"."draw_matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match_disputes" ADD CONSTRAINT "match_disputes_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -492,6 +557,14 @@ CREATE INDEX "challenges_defender_id_index" ON "challenges" USING btree ("defend
 CREATE UNIQUE INDEX "one_open_challenge_made" ON "challenges" USING btree ("ladder_id","challenger_id") WHERE "challenges"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_challenge_received" ON "challenges" USING btree ("ladder_id","defender_id") WHERE "challenges"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "ladder_players_user_id_index" ON "ladder_players" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "leagues_organiser_id_index" ON "leagues" USING btree ("organiser_id");--> statement-breakpoint
+CREATE INDEX "league_rubbers_match_id_index" ON "league_rubbers" USING btree ("match_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_team_per_name" ON "league_teams" USING btree ("league_id","name");--> statement-breakpoint
+CREATE INDEX "teams_of_player" ON "league_teams" USING gin ("player_ids");--> statement-breakpoint
+CREATE INDEX "league_ties_home_team_id_index" ON "league_ties" USING btree ("home_team_id");--> statement-breakpoint
+CREATE INDEX "league_ties_away_team_id_index" ON "league_ties" USING btree ("away_team_id");--> statement-breakpoint
+CREATE INDEX "ties_to_come" ON "league_ties" USING btree ("scheduled_at") WHERE not "league_ties"."begun";--> statement-breakpoint
+CREATE INDEX "ties_of_referee" ON "league_ties" USING gin ("referee_ids");--> statement-breakpoint
 CREATE INDEX "match_disputes_raised_by_index" ON "match_disputes" USING btree ("raised_by");--> statement-breakpoint
 CREATE INDEX "matches_of_player_a" ON "matches" USING btree ("player_a_id","date");--> statement-breakpoint
 CREATE INDEX "matches_of_player_b" ON "matches" USING btree ("player_b_id","date");--> statement-breakpoint

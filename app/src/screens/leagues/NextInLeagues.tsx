@@ -1,0 +1,26 @@
+import { alertsChanged } from '@squash/core/alerts/api';
+import type { ReactNode } from 'react';
+import { useSocketEvent } from '../../api/socket';
+import { Section } from '../../components/layout';
+import { useNextSteps } from '../../services/leagues';
+import { useUnsentResults } from '../../services/leaguesOutbox';
+import { NextStepCard } from './NextStepCard';
+import { UnsentResultCard } from './UnsentResultCard';
+
+export default function NextInLeagues(): ReactNode {
+  const { data, refetch } = useNextSteps();
+  const unsent = useUnsentResults();
+  useSocketEvent(alertsChanged, () => void refetch());
+  const steps = data?.items ?? [];
+  if (steps.length + unsent.length === 0) return null;
+  return (
+    <Section title="Next in your leagues">
+      {unsent.map((entry) => (
+        <UnsentResultCard key={entry.rubberId} entry={entry} />
+      ))}
+      {steps.map((step) => (
+        <NextStepCard key={step.league.id} step={step} onHome />
+      ))}
+    </Section>
+  );
+}

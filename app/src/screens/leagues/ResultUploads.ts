@@ -1,0 +1,6 @@
+import { useResultUploads } from '../../services/leaguesOutbox';
+
+export default function ResultUploads(): null {
+  useResultUploads();
+  return null;
+}
