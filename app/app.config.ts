@@ -3,6 +3,9 @@ import type { ExpoConfig } from 'expo/config';
 const PAGE_COLOUR = '#2b0540';
 const APP_ID = 'app.squashsocial';
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+
 const config: ExpoConfig = {
   name: 'Squash Social',
   slug: 'squash-social',
@@ -18,6 +21,10 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: PAGE_COLOUR, lang: 'en' },
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  // Google's map crashes an app that has no key, so the app must know before it draws one.
+  extra: {
+    hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
   plugins: [
     'expo-font',
     'expo-image',
@@ -33,7 +40,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-location', { locationWhenInUsePermission: 'Find squash players near you.' }],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
   ],
 };
 

@@ -20,6 +20,17 @@ interface SheetProps {
   children: ReactNode;
 }
 
+export function SheetTitle({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
+  return (
+    <Row spread>
+      <Text variant="heading" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" onPress={onClose} />
+    </Row>
+  );
+}
+
 /** A panel over the foot of the screen, open while it is rendered. Long content needs a scroller. */
 export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode {
   const { page } = usePalette();
@@ -38,12 +49,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
             { backgroundColor: page, paddingBottom: bottom + space.lg },
           ]}
         >
-          <Row spread>
-            <Text variant="heading" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
+          <SheetTitle title={title} onClose={onClose} />
           {children}
         </View>
       </KeyboardAvoidingView>

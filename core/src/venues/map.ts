@@ -18,7 +18,12 @@ export const bounds = z.object({
 });
 export type Bounds = z.output<typeof bounds>;
 
-const viewPart = (label: string, least: number, most: number, whole: number): z.ZodType<number> => {
+const viewPart = (
+  label: string,
+  least: number,
+  most: number,
+  whole: number,
+): z.ZodDefault<z.ZodCoercedNumber> => {
   const rule = `${label} must be a number from ${least} to ${most}`;
   return z.coerce.number(rule).min(least, rule).max(most, rule).default(whole);
 };

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { messageOf } from '../../api/ApiError';
@@ -20,6 +20,8 @@ interface PhotoFieldProps<Values extends FieldValues> extends FieldProps<Values>
   portrait?: boolean;
   /** Pass it on to `FormPage`'s `busy`, so that the form is not saved without its photo. */
   onBusy?: (busy: boolean) => void;
+  /** Hears whether a picked photo has yet to reach the server, as after a failed upload. */
+  onUnsent?: (unsent: boolean) => void;
 }
 
 /** Uploads a photo as soon as it is picked, and holds its path. A failed one is kept to retry. */
@@ -30,11 +32,13 @@ export function PhotoField<Values extends FieldValues>({
   hint,
   portrait = false,
   onBusy,
+  onUnsent,
 }: PhotoFieldProps<Values>): ReactNode {
   const { field } = useController({ control, name });
   const [unsent, setUnsent] = useState<LocalFile | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<string>();
+  useEffect(() => onUnsent?.(unsent !== null), [onUnsent, unsent]);
 
   async function send(photo: LocalFile | null): Promise<void> {
     if (!photo) return;

@@ -8,4 +8,5 @@ export interface PlayerSectionProps {
 /** The parts of a player's page above the home clubs, in order. One with nothing to show returns null. */
 export const PLAYER_SECTIONS: LazyPart<PlayerSectionProps>[] = [
   { access: 'user', load: () => import('./RecordAgainst') },
+  { access: 'staff', load: () => import('../venues/CoachBadgeSwitch') },
 ];
