@@ -64,6 +64,12 @@ CREATE TABLE "alerts" (
 	CONSTRAINT "alerts_userId_key_unique" UNIQUE("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "court_streams" (
 	"tournament_id" uuid NOT NULL,
 	"court" text NOT NULL,
@@ -383,6 +389,21 @@ CREATE TABLE "rally_events" (
 	CONSTRAINT "rally_events_match_id_seq_pk" PRIMARY KEY("match_id","seq")
 );
 --> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_threads" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"waiting_since" timestamp with time zone,
+	"latest_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "tournament_changes" (
 	"position" bigserial PRIMARY KEY NOT NULL,
 	"tournament_id" uuid NOT NULL,
@@ -472,6 +493,7 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "court_streams" ADD CONSTRAINT "court_streams_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draw_matches" ADD CONSTRAINT "draw_matches_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "draw_matches" ADD CONSTRAINT "draw_matches_entry_a_id_draw_entries_id_fk" FOREIGN KEY ("entry_a_id") REFERENCES "public"."draw_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -525,6 +547,9 @@ ALTER TABLE "request_messages" ADD CONSTRAINT "request_messages_sender_id_users_
 ALTER TABLE "rating_ledger" ADD CONSTRAINT "rating_ledger_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rating_ledger" ADD CONSTRAINT "rating_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rally_events" ADD CONSTRAINT "rally_events_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_user_id_support_threads_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."support_threads"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournament_changes" ADD CONSTRAINT "tournament_changes_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_organiser_id_users_id_fk" FOREIGN KEY ("organiser_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -542,6 +567,7 @@ CREATE INDEX "users_federation_id_index" ON "users" USING btree ("federation_id"
 CREATE UNIQUE INDEX "one_verified_account_per_federation_id" ON "users" USING btree ("federation_id") WHERE "users"."federation_verified";--> statement-breakpoint
 CREATE INDEX "users_lat_lng_index" ON "users" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "deletion_requests_status_requested_at_index" ON "deletion_requests" USING btree ("status","requested_at");--> statement-breakpoint
 CREATE INDEX "draw_matches_entry_a_id_index" ON "draw_matches" USING btree ("entry_a_id");--> statement-breakpoint
 CREATE INDEX "draw_matches_entry_b_id_index" ON "draw_matches" USING btree ("entry_b_id");--> statement-breakpoint
 CREATE INDEX "draw_matches_match_id_index" ON "draw_matches" USING btree ("match_id");--> statement-breakpoint
@@ -584,6 +610,10 @@ CREATE INDEX "player_reports_created_at_id_index" ON "player_reports" USING btre
 CREATE INDEX "request_messages_request_id_position_index" ON "request_messages" USING btree ("request_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_move_per_match" ON "rating_ledger" USING btree ("match_id","user_id") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
 CREATE INDEX "standing_moves" ON "rating_ledger" USING btree ("user_id","position") WHERE "rating_ledger"."reversed_at" is null;--> statement-breakpoint
+CREATE INDEX "support_messages_user_id_position_index" ON "support_messages" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "support_messages_sender_id_index" ON "support_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "support_threads_waiting_since_user_id_index" ON "support_threads" USING btree ("waiting_since","user_id");--> statement-breakpoint
+CREATE INDEX "support_threads_latest_at_user_id_index" ON "support_threads" USING btree ("latest_at","user_id");--> statement-breakpoint
 CREATE INDEX "tournament_changes_tournament_id_position_index" ON "tournament_changes" USING btree ("tournament_id","position");--> statement-breakpoint
 CREATE INDEX "tournaments_revision_id_index" ON "tournaments" USING btree ("revision","id");--> statement-breakpoint
 CREATE INDEX "watches_tournament_id_index" ON "watches" USING btree ("tournament_id");--> statement-breakpoint

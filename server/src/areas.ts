@@ -21,7 +21,7 @@ import { venuesArea } from './venues/area';
 import { videosArea } from './videos/area';
 
 /** The demo is seeded in this order, so an area comes after those that it builds on. */
-export const areas: Area[] = [
+const productAreas: Area[] = [
   placesArea,
   accountsArea,
   mediaArea,
@@ -41,5 +41,6 @@ export const areas: Area[] = [
   videosArea,
   newsArea,
   supportArea,
-  deletionArea,
 ];
+
+export const areas: Area[] = [...productAreas, deletionArea(productAreas)];

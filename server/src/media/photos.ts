@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { removeMediaFile, storeMediaFile } from '../platform/mediaFiles';
 import { Refusal } from '../platform/refusal';
@@ -45,13 +45,16 @@ export async function requireOwnPhoto(
   if (owned === 0) throw new Refusal(400, 'Use a photo that you uploaded');
 }
 
-async function discard(context: Context, which: SQL): Promise<void> {
-  const files = await context.db.delete(media).where(which).returning();
-  context.afterCommit(() => Promise.all(files.map(({ url }) => removeMediaFile(context, url))));
+export async function discardPhoto(context: Context, url: string): Promise<void> {
+  const discarded = await context.db.delete(media).where(eq(media.url, url)).returning();
+  if (discarded.length > 0) context.afterCommit(() => removeMediaFile(context, url));
 }
 
-export const discardPhoto = (context: Context, url: string): Promise<void> =>
-  discard(context, eq(media.url, url));
-
-export const discardPhotosOf = (context: Context, ownerId: string): Promise<void> =>
-  discard(context, eq(media.ownerId, ownerId));
+/** Files go first, so that one that cannot be removed keeps its row and is tried again. */
+export async function discardPhotosOf(context: Context, ownerId: string): Promise<void> {
+  const owned = eq(media.ownerId, ownerId);
+  for (const { url } of await context.db.select().from(media).where(owned)) {
+    await removeMediaFile(context, url);
+  }
+  await context.db.delete(media).where(owned);
+}

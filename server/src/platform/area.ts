@@ -19,7 +19,7 @@ export interface Area {
   jobs?: Record<string, Job>;
   rooms?: Record<string, RoomGuard>;
   seedDemo?(context: Context): Promise<void>;
-  /** Removes one person's data from the area's tables and files. */
+  /** Removes one person's data from the area's tables and files. It must be repeatable. */
   purgeUser?(context: Context, userId: string): Promise<void>;
 }
 

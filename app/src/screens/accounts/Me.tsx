@@ -5,25 +5,16 @@ import type { ReactNode } from 'react';
 import { refreshQueries } from '../../api/queryClient';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { confirm } from '../../components/confirm';
 import { Fact } from '../../components/Fact';
 import { LEVEL_LABELS } from '../../components/levels';
 import { MenuRows } from '../../components/MenuRows';
 import { Page } from '../../components/Page';
 import { Pill } from '../../components/Pill';
 import { ProfileBanner } from '../../components/ProfileBanner';
-import { signOut, useUser } from '../../context/session';
+import { useUser } from '../../context/session';
 import { useMenu } from '../../navigation/menu';
 import type { TabProps } from '../../navigation/params';
-
-async function askToSignOut(): Promise<void> {
-  const agreed = await confirm({
-    title: 'Sign out?',
-    message: 'Matches that have not uploaded yet stay on this device until you sign in again.',
-    confirmLabel: 'Sign out',
-  });
-  if (agreed) signOut();
-}
+import { SignOutButton } from './SignOutButton';
 
 export default function Me({ navigation }: TabProps<'Me'>): ReactNode {
   const user = useUser();
@@ -53,7 +44,7 @@ export default function Me({ navigation }: TabProps<'Me'>): ReactNode {
         onPress={() => navigation.navigate('EditProfile')}
       />
       <MenuRows entries={menu} />
-      <Button kind="danger" label="Sign out" onPress={() => void askToSignOut()} />
+      <SignOutButton />
     </Page>
   );
 }
