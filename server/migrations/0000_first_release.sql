@@ -43,6 +43,8 @@ CREATE TABLE "users" (
 	"is_coach" boolean DEFAULT false NOT NULL,
 	"role" text DEFAULT 'player' NOT NULL,
 	"rating" double precision DEFAULT 1500 NOT NULL,
+	"recent_matches" integer DEFAULT 0 NOT NULL,
+	"oldest_recent_match" date,
 	"sample" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"deletion_requested_at" timestamp with time zone,
@@ -566,6 +568,8 @@ CREATE INDEX "users_name_id_index" ON "users" USING btree ("name","id");--> stat
 CREATE INDEX "users_federation_id_index" ON "users" USING btree ("federation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_verified_account_per_federation_id" ON "users" USING btree ("federation_id") WHERE "users"."federation_verified";--> statement-breakpoint
 CREATE INDEX "users_lat_lng_index" ON "users" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "most_active_first" ON "users" USING btree ((-"recent_matches"),"id");--> statement-breakpoint
+CREATE INDEX "users_oldest_recent_match_index" ON "users" USING btree ("oldest_recent_match");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "deletion_requests_status_requested_at_index" ON "deletion_requests" USING btree ("status","requested_at");--> statement-breakpoint
 CREATE INDEX "draw_matches_entry_a_id_index" ON "draw_matches" USING btree ("entry_a_id");--> statement-breakpoint

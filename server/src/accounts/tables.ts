@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   doublePrecision,
   index,
   integer,
@@ -45,6 +46,9 @@ export const users = pgTable(
       .notNull()
       .default('player'),
     rating: doublePrecision().notNull().default(STARTING_RATING),
+    /** Confirmed matches of the last 90 days, and the day of the next one to drop out of the count. */
+    recentMatches: integer().notNull().default(0),
+    oldestRecentMatch: date(),
     sample: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
     deletionRequestedAt: instantColumn(),
@@ -57,6 +61,8 @@ export const users = pgTable(
       .on(user.federationId)
       .where(sql`${user.federationVerified}`),
     index().on(user.lat, user.lng),
+    index('most_active_first').on(sql`(-${user.recentMatches})`, user.id),
+    index().on(user.oldestRecentMatch),
     check('minors_have_no_location', sql`not ${user.under18} or ${user.lat} is null`),
   ],
 );

@@ -3,7 +3,6 @@ import {
   desc,
   eq,
   gt,
-  gte,
   inArray,
   isNull,
   ne,
@@ -27,23 +26,11 @@ import type { Actor } from './permissions';
 import { presentMatches } from './presentation';
 import { matches } from './tables';
 
-const ACTIVITY_DAYS = 90;
 const RECENT_MATCHES = 100;
 const RECENT_OPPONENTS = 30;
 
 export const playedBy = (userId: SQLWrapper | string): SQL =>
   sql`(${matches.playerAId} = ${userId} or ${matches.playerBId} = ${userId})`;
-
-/** Confirmed matches of the last 90 days, as a column to select or sort by: pass `users.id`. */
-export function recentMatchCount({ db, clock }: Context, userId: SQLWrapper): SQL<number> {
-  const since = clock.daysFromNow(-ACTIVITY_DAYS).toISOString().slice(0, 10);
-  const played = and(
-    eq(matches.status, 'confirmed'),
-    ne(matches.ending, 'walkover'),
-    gte(matches.date, since),
-  );
-  return db.$count(matches, and(playedBy(userId), played));
-}
 
 async function pageOfMatches(
   context: Context,

@@ -12,6 +12,7 @@ import { broadcast } from '../platform/realtime';
 import { found, Refusal } from '../platform/refusal';
 import { only } from '../platform/sql';
 import { applyRatings, reverseRatings } from '../rankings/ledger';
+import { recountActivity } from './activity';
 import { fixtureRefOf, openFixture, samePlayers, type OpenFixture } from './fixtures';
 import { matches, type MatchRow, type NewMatch } from './tables';
 
@@ -86,6 +87,13 @@ async function followChange(
   if (is && counts && (replaced || !counted)) {
     await applyRatings(context, row, is);
     await fixture?.rules.onConfirmed?.(context, fixture.id, { matchId, result: is });
+  }
+  if (counted || counts) {
+    const players = [before?.playerAId, before?.playerBId, row.playerAId, row.playerBId];
+    await recountActivity(
+      context,
+      players.filter((id) => typeof id === 'string'),
+    );
   }
   if (before && (replaced || before.status !== row.status)) {
     broadcast(context, matchRoom(matchId), matchStatusChanged, { matchId, status: row.status });

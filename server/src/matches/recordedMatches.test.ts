@@ -5,7 +5,6 @@ import { matchesApi } from '@squash/core/matches/api';
 import { blocks, users } from '../accounts/tables';
 import type { TestUser } from '../testing/apiClient';
 import { sharedTestServer } from '../testing/testServer';
-import { recentMatchCount } from './history';
 import { purgeMatches } from './purge';
 import {
   alertsOf,
@@ -169,13 +168,10 @@ describe('history', () => {
     ]);
   });
 
-  it('counts confirmed matches of the last 90 days inside one statement', async () => {
+  it('counts confirmed matches of the last 90 days, also when two are confirmed at once', async () => {
     const { context } = server;
     const count = () =>
-      context.db
-        .select({ played: recentMatchCount(context, users.id) })
-        .from(users)
-        .where(eq(users.id, b.id));
+      context.db.select({ played: users.recentMatches }).from(users).where(eq(users.id, b.id));
     await Promise.all([playMatch(a, b), playMatch(b, a, CLOSE_LOSS)]);
     await recorded();
     expect(await count()).toEqual([{ played: 2 }]);

@@ -13,7 +13,7 @@ export interface Keyset {
   page<Row extends { cursor: string }, Item>(rows: Row[], toItem: (row: Row) => Item): Page<Item>;
 }
 
-function readCursor(cursor: string, keyCount: number): string[] {
+export function readCursor(cursor: string, keyCount: number): string[] {
   try {
     const values: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     return z.array(z.string()).length(keyCount).parse(values);

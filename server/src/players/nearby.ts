@@ -5,9 +5,8 @@ import { loadPlayers } from '../accounts/playerSummaries';
 import { readUser } from '../accounts/profiles';
 import { users } from '../accounts/tables';
 import { meetableBy } from '../accounts/visibility';
-import { recentMatchCount } from '../matches/history';
 import type { Context } from '../platform/context';
-import { keyset, type Keyset } from '../platform/keyset';
+import { keyset, readCursor, type Keyset } from '../platform/keyset';
 import { rowsOf } from '../platform/sql';
 import { homeClubsOf } from '../venues/homeClubs';
 import { clubs, homeClubs } from '../venues/tables';
@@ -16,8 +15,9 @@ import { neighbourhoodOf, rememberLocation } from './neighbourhood';
 import { standingRequestsWith } from './requestRows';
 
 /** Groups go by place: the viewer's clubs, local clubs by metres, other clubs by metres, no club. */
-const FAR_CLUBS = 100_000_000;
-const NO_CLUB = 2 * FAR_CLUBS;
+export const FAR_CLUBS = 100_000_000;
+export const NO_CLUB = 2 * FAR_CLUBS;
+const ACTIVE_PLAYERS_TRIED = 3000;
 const NIL_ID = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
 
 interface Search {
@@ -38,12 +38,19 @@ interface NearbyRow {
   club: ClubGroup['club'];
 }
 
-/** Both queries below give their rows these names. */
+/** The queries below give their rows these names. */
 const inOrder = (query: PageQuery): Keyset =>
   keyset(query, 'asc', [sql`place`, sql`club_id`, sql`-played`, sql`id`]);
 
+const onePage = ({ after, order, limit }: Keyset): SQL =>
+  sql`where ${after ?? sql`true`} order by ${sql.join(order, sql`, `)} limit ${limit}`;
+
+/** Whether a club can have players past the cursor: 1 sorts after any `-played`. */
+const reaches = (query: PageQuery, place: SQL, clubId: SQL): SQL | undefined =>
+  keyset(query, 'asc', [place, clubId, sql`1`, NIL_ID]).after;
+
 const firstHomeClub = and(eq(homeClubs.userId, users.id), eq(homeClubs.position, 0));
-const playedCount = (context: Context): SQL => sql`(${recentMatchCount(context, users.id)})::int`;
+const playerColumns = sql`${users.id}, ${users.level}, ${users.rating}, ${users.recentMatches} as played`;
 const clubJson = sql`json_build_object('id', ${clubs.id}, 'name', ${clubs.name}, 'city', ${clubs.city})`;
 
 /**
@@ -53,48 +60,70 @@ const clubJson = sql`json_build_object('id', ${clubs.id}, 'name', ${clubs.name},
 function atLocalClubs(context: Context, search: Search): Promise<NearbyRow[]> {
   const { query, listed, local, place } = search;
   const paging = inOrder(query);
-  // 1 sorts after any `-played`, so this keeps the club in which the last page ended.
-  const fromCursorClub = keyset(query, 'asc', [place, clubs.id, sql`1`, NIL_ID]).after;
   return rowsOf<NearbyRow>(
     context,
     sql`select member.*, ${paging.cursor} as cursor,
         (select ${clubJson} from ${clubs} where ${clubs.id} = club_id) as club
       from (
         select ${clubs.id} as club_id, ${place} as place from ${clubs}
-        where ${and(local, fromCursorClub)} order by 2, 1 offset 0
+        where ${and(local, reaches(query, place, sql`${clubs.id}`))} order by 2, 1 offset 0
       ) local_club
       cross join lateral (
         select player.* from ${homeClubs} cross join lateral (
-          select ${users.id}, ${users.level}, ${users.rating}, ${playedCount(context)} as played
+          select ${playerColumns}
           from ${users} where ${and(firstHomeClub, listed)} offset 0
         ) player
         where ${homeClubs.clubId} = local_club.club_id offset 0
       ) member
-      where ${paging.after ?? sql`true`}
-      order by ${sql.join(paging.order, sql`, `)} limit ${paging.limit}`,
+      ${onePage(paging)}`,
   );
 }
 
-/** Visitors whose club is elsewhere, then players with no club. */
-function atOtherClubs(context: Context, search: Search): Promise<NearbyRow[]> {
+/** Players who are here but whose club is elsewhere. Only the pages that reach them pay for this. */
+function atFarClubs(context: Context, search: Search): Promise<NearbyRow[]> {
   const { query, listed, local, place } = search;
   const paging = inOrder(query);
+  const stillAhead = reaches(query, sql`${NO_CLUB - 1}::int`, NIL_ID);
   return rowsOf<NearbyRow>(
     context,
-    sql`select id, level, rating, played, club, ${paging.cursor} as cursor
+    sql`select *, ${paging.cursor} as cursor
       from (
-        select ${users.id}, ${users.level}, ${users.rating}, ${playedCount(context)} as played,
-          coalesce(${clubs.id}, ${NIL_ID}) as club_id,
-          case when ${clubs.id} is not null then ${clubJson} end as club,
-          case when ${clubs.id} is null then ${NO_CLUB}::int else ${FAR_CLUBS} + ${place} end as place
+        select ${playerColumns}, ${clubs.id} as club_id, ${clubJson} as club,
+          ${FAR_CLUBS} + ${place} as place
         from ${users}
-        left join ${homeClubs} on ${firstHomeClub}
-        left join ${clubs} on ${clubs.id} = ${homeClubs.clubId}
-        where ${and(listed, sql`${local} is not true`)} offset 0
+        join ${homeClubs} on ${firstHomeClub}
+        join ${clubs} on ${clubs.id} = ${homeClubs.clubId}
+        where ${and(stillAhead, listed, sql`${local} is not true`)} offset 0
       ) player
-      where ${paging.after ?? sql`true`}
-      order by ${sql.join(paging.order, sql`, `)} limit ${paging.limit}`,
+      ${onePage(paging)}`,
   );
+}
+
+/**
+ * In a large city, the world's next most active players hold a full page of locals. Where they do
+ * not, the area is small enough to read whole. The planner cannot tell the two cases apart.
+ */
+async function withNoClub(context: Context, { query, listed }: Search): Promise<NearbyRow[]> {
+  const paging = inOrder(query);
+  const [place, , played, id] = query.cursor ? readCursor(query.cursor, 4) : [];
+  const byActivity = sql`-${users.recentMatches}, ${users.id}`;
+  const beyond = Number(place) === NO_CLUB ? sql`(${byActivity}) > (${played}, ${id})` : sql`true`;
+  const clubless = sql`not exists (select 1 from ${homeClubs} where ${firstHomeClub} offset 0)`;
+  const among = (players: SQL): Promise<NearbyRow[]> =>
+    rowsOf<NearbyRow>(
+      context,
+      sql`select *, null as club, ${paging.cursor} as cursor
+        from (
+          select ${playerColumns}, ${NIL_ID} as club_id, ${NO_CLUB}::int as place
+          from ${players} as ${users} where ${and(listed, clubless)}
+        ) player
+        ${onePage(paging)}`,
+    );
+
+  const mostActive = await among(
+    sql`(select * from ${users} where ${beyond} order by ${byActivity} limit ${ACTIVE_PLAYERS_TRIED})`,
+  );
+  return mostActive.length === paging.limit ? mostActive : among(sql`${users}`);
 }
 
 async function groupByClub(
@@ -139,8 +168,10 @@ export async function nearbyPlayers(
     place: sql`(case when ${own} then -1 else ${metres} end)`,
   };
 
-  const rows = await atLocalClubs(context, search);
-  if (rows.length <= query.limit) rows.push(...(await atOtherClubs(context, search)));
+  const rows: NearbyRow[] = [];
+  for (const next of [atLocalClubs, atFarClubs, withNoClub]) {
+    if (rows.length <= query.limit) rows.push(...(await next(context, search)));
+  }
   const { items, nextCursor } = inOrder(query).page(rows, (row) => row);
   return { items: await groupByClub(context, viewerId, items), nextCursor };
 }

@@ -4,7 +4,6 @@ import { toPlayerSummary } from '../accounts/playerSummaries';
 import { readUser } from '../accounts/profiles';
 import { users } from '../accounts/tables';
 import { visibleTo } from '../accounts/visibility';
-import { recentMatchCount } from '../matches/history';
 import type { Caller, Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import { homeClubsOf } from '../venues/homeClubs';
@@ -21,10 +20,10 @@ export async function readPlayerPage(
   // A hidden player is still known to those they are in touch with, and to staff who read reports.
   const shown = request || viewer.staff ? isNull(users.deletionRequestedAt) : visibleTo(viewer.id);
   const [row] = await context.db
-    .select({ player: users, recentMatches: recentMatchCount(context, users.id) })
+    .select()
     .from(users)
     .where(and(eq(users.id, id), shown));
-  const { player, recentMatches } = found(row, 'Player');
+  const player = found(row, 'Player');
   const bar = await barToAsking(context, await readUser(context, viewer.id), player);
   return {
     ...toPlayerSummary(player),
@@ -32,7 +31,7 @@ export async function readPlayerPage(
     countryCode: player.countryCode,
     level: player.level,
     rating: player.rating,
-    recentMatches,
+    recentMatches: player.recentMatches,
     // A child's clubs would say where to find them.
     homeClubs: player.under18 && player.id !== viewer.id ? [] : await homeClubsOf(context, id),
     federationId: player.federationVerified ? player.federationId : null,

@@ -7,7 +7,7 @@ import { takeTurn } from '../platform/sql';
 import { ratingLedger } from './tables';
 
 /** One lock for all ratings orders the confirmations, and two of them cannot deadlock over players. */
-const LEDGER_LOCK = 'rating-ledger';
+export const lockLedger = (context: Context): Promise<void> => takeTurn(context, 'rating-ledger');
 
 export const standingMovesOf = (userId: SQLWrapper | string): SQL =>
   sql`(${ratingLedger.userId} = ${userId} and ${ratingLedger.reversedAt} is null)`;
@@ -43,7 +43,7 @@ export async function applyRatings(
 ): Promise<void> {
   const { id: matchId, playerAId, playerBId } = match;
   if (!playerAId || !playerBId || !movesRatings(result)) return;
-  await takeTurn(context, LEDGER_LOCK);
+  await lockLedger(context);
   const players = await context.db
     .select({ id: users.id, rating: users.rating, ratedMatches: ratedMatchesOf(context, users.id) })
     .from(users)
@@ -63,7 +63,7 @@ export async function applyRatings(
 
 /** Takes back what one match gave. Later matches keep what they gave. */
 export async function reverseRatings(context: Context, matchId: string): Promise<void> {
-  await takeTurn(context, LEDGER_LOCK);
+  await lockLedger(context);
   const moves = await context.db
     .update(ratingLedger)
     .set({ reversedAt: context.clock.now() })
