@@ -6,7 +6,8 @@ import { dayWithWeekday } from '../tournaments/days';
 import type { DrawMatch } from './drawMatch';
 
 type Outcome = Pick<DrawMatch, 'games' | 'winner' | 'ending'>;
-type Players = Pick<DrawMatch, 'playerA' | 'playerB' | 'byeA' | 'byeB'>;
+type Players = Pick<DrawMatch, 'byeA' | 'byeB'> &
+  Record<'playerA' | 'playerB', { name: string } | null>;
 
 /** The result between two players. A bye and a double absence are none. */
 export function playedResult({ games, winner, ending }: Outcome): FinalResult | null {
@@ -14,7 +15,7 @@ export function playedResult({ games, winner, ending }: Outcome): FinalResult | 
   return { games, winner, ending };
 }
 
-export const playerOn = (match: Players, side: PlayerKey): DrawMatch['playerA'] =>
+export const playerOn = (match: DrawMatch, side: PlayerKey): DrawMatch['playerA'] =>
   side === 'A' ? match.playerA : match.playerB;
 
 const vacancy = (bye: boolean): string => (bye ? 'Bye' : 'To be decided');

@@ -1,4 +1,4 @@
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { resultSentence, stageText } from '@squash/core/draws/wording';
 import type { Tournament } from '@squash/core/tournaments/tournament';
 import { users } from '../accounts/tables';
@@ -9,9 +9,9 @@ import type { Context } from '../platform/context';
 import { tournamentLink } from '../tournaments/link';
 import { markDrawOut } from '../tournaments/save';
 import { watchersOf } from '../tournaments/watchList';
-import type { EntrantLookup } from './entrants';
+import { inADraw, type EntrantLookup } from './entrants';
 import { presentMatches } from './presentation';
-import { drawMatches, entries, type DrawMatchRow } from './tables';
+import { entries, type DrawMatchRow } from './tables';
 
 /** Past this many results at once, a watcher gets one alert for them all. */
 const RESULTS_TOLD_SINGLY = 3;
@@ -27,12 +27,7 @@ export async function publishDraw(context: Context, { id, name }: Tournament): P
     .from(entries)
     .leftJoin(federationPlayers, eq(federationPlayers.id, entries.playerId))
     .leftJoin(users, eq(users.federationId, federationPlayers.federationId))
-    .where(
-      and(
-        eq(entries.tournamentId, id),
-        sql`exists (select 1 from ${drawMatches} where ${or(eq(drawMatches.entryAId, entries.id), eq(drawMatches.entryBId, entries.id))})`,
-      ),
-    );
+    .where(and(eq(entries.tournamentId, id), inADraw));
   const playerIds = players.flatMap(({ localId, claimantId }) => localId ?? claimantId ?? []);
   await raiseAlerts(
     context,

@@ -5,7 +5,7 @@ import { users } from '../accounts/tables';
 import { federationPlayers } from '../federation/tables';
 import type { Context } from '../platform/context';
 import { inBatches } from '../platform/sql';
-import { entries, type DrawMatchRow } from './tables';
+import { drawMatches, entries, type DrawMatchRow } from './tables';
 
 export interface Entrant extends DrawEntry {
   federationId: string | null;
@@ -16,7 +16,7 @@ export interface Entrant extends DrawEntry {
 }
 
 export const entrantName = sql<string>`coalesce(${federationPlayers.name},
-  nullif(${users.name}, ''), ${FORMER_PLAYER})`;
+  nullif(${users.name}, ''), ${sql.raw(`'${FORMER_PLAYER}'`)})`;
 
 const accountOfEntry = and(
   isNull(users.deletionRequestedAt),
@@ -88,3 +88,7 @@ export const enteredAs = (userId: string): SQL =>
   sql`(${entries.userId} = ${userId} or ${entries.playerId} = (select claimed.id
     from ${federationPlayers} claimed join ${users} claimant on claimant.federation_id = claimed.federation_id
     where claimant.id = ${userId}))`;
+
+/** A condition on `entries`: it has a line in its category's draw. */
+export const inADraw = sql`exists (select 1 from ${drawMatches}
+  where ${drawMatches.entryAId} = ${entries.id} or ${drawMatches.entryBId} = ${entries.id})`;

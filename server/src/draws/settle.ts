@@ -120,3 +120,12 @@ export function newSheet(facts: DrawFacts, lines: readonly Side<string>[]): Shee
 
 export const hasBegun = (row: DrawMatchRow): boolean =>
   row.status !== 'scheduled' && row.ending !== 'bye';
+
+/** How many begun or finished matches a change of this one's winner would clear. */
+export function laterMatches(sheet: Sheet, row: DrawMatchRow): number {
+  if (row.status !== 'done' || row.ending === 'bye') return 0;
+  const without = settle(
+    sheet.map((other) => (other.id === row.id ? withResult(other, null) : other)),
+  );
+  return sheet.filter(hasBegun).length - without.filter(hasBegun).length - 1;
+}

@@ -4,6 +4,7 @@ import { isGoingAhead, pendingDeadlines, suggestTournament } from '@squash/core/
 import type { tournamentsApi } from '@squash/core/tournaments/api';
 import { withStatus } from '@squash/core/tournaments/status';
 import { users } from '../accounts/tables';
+import { hasPlayAhead } from '../draws/nextMatches';
 import type { Context } from '../platform/context';
 import { only } from '../platform/sql';
 import { calendarOf } from './calendarCopy';
@@ -24,9 +25,9 @@ export async function outlookFor(
   const calendar = calendarOf(context);
   const now = context.clock.now().getTime();
   const watched = ids.flatMap((id) => calendar.get(id) ?? []);
-  const suggestion = watched.some((listing) => isGoingAhead(listing, now))
-    ? null
-    : suggestTournament(calendar.listings, interests, now);
+  const comingUp =
+    watched.some((listing) => isGoingAhead(listing, now)) || (await hasPlayAhead(context, userId));
+  const suggestion = comingUp ? null : suggestTournament(calendar.listings, interests, now);
   return {
     now: new Date(now).toISOString(),
     deadlines: pendingDeadlines(watched, now).map(({ tournament }) => withStatus(tournament, now)),
