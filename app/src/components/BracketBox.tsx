@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Position } from '@squash/core/draws/bracket';
 import { space } from '../theme/theme';
 import { Card } from './Card';
+import { keepScoresWhole } from './keepScoresWhole';
 import { Row } from './layout';
 import { Pill } from './Pill';
 import { Text } from './Text';
@@ -23,6 +24,8 @@ export interface BracketCell extends Position {
   /** When it is played, or how it ended. */
   note?: string | null;
   live?: boolean;
+  /** A pill of the caller's own, in place of `live`. */
+  badge?: ReactNode;
   /** Draws the eye to the viewer's own match. */
   highlighted?: boolean;
 }
@@ -32,10 +35,19 @@ const spoken = ({ name, seed, score, won }: BracketLine): string =>
     .filter((part) => part || part === 0)
     .join(', ');
 
-function Line({ name, vacant, seed, score, won }: BracketLine): ReactNode {
+/** A name with its seed and score. `large` is for a card that has the screen's width. */
+export function EntrantLine({
+  name,
+  vacant,
+  seed,
+  score,
+  won,
+  large,
+}: BracketLine & { large?: boolean }): ReactNode {
+  const [bold, plain] = large ? (['strong', 'body'] as const) : (['label', 'small'] as const);
   return (
     <Row gap="xs" spread>
-      <Text variant={won ? 'label' : 'small'} tone={vacant ? 'quiet' : 'text'} style={styles.name}>
+      <Text variant={won ? bold : plain} tone={vacant ? 'quiet' : 'text'} style={styles.name}>
         {name}
         {seed ? <Text variant="small" tone="quiet">{` [${seed}]`}</Text> : null}
       </Text>
@@ -53,20 +65,22 @@ interface BracketBoxProps {
 
 /** One match on a draw sheet. */
 export function BracketBox({ cell, onOpen }: BracketBoxProps): ReactNode {
-  const { id, lines, note, live, highlighted } = cell;
+  const { id, lines, note, live, badge, highlighted } = cell;
   return (
     <Card
-      aria-label={[lines.map(spoken).join(' v '), live && 'Live', note].filter(Boolean).join('. ')}
+      aria-label={[lines.map(spoken).join(' v '), (live || badge) && 'Live', note]
+        .filter(Boolean)
+        .join('. ')}
       highlighted={highlighted}
       onPress={onOpen && (() => onOpen(id))}
       style={styles.box}
     >
-      <Line {...lines[0]} />
-      <Line {...lines[1]} />
-      {live && <Pill label="Live" tone="live" />}
+      <EntrantLine {...lines[0]} />
+      <EntrantLine {...lines[1]} />
+      {live ? <Pill label="Live" tone="live" /> : badge}
       {note ? (
         <Text variant="small" tone="accent">
-          {note}
+          {keepScoresWhole(note)}
         </Text>
       ) : null}
     </Card>

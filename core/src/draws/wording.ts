@@ -55,3 +55,19 @@ export function resultSentence(match: Outcome & Players): string {
   if (!result) return `${names.A} and ${names.B} were both absent`;
   return `${resultHeadline(result, names)} (${gamesText(result)})`;
 }
+
+export function dayText(day: string | null, today: string): string {
+  if (!day) return 'Not scheduled';
+  return day === today ? 'Today' : dayWithWeekday(day);
+}
+
+/** "in 2 h 10 min". Empty once the time has come: matches often start late. */
+export function countdownText(ms: number): string {
+  if (ms <= 0) return '';
+  const minutes = Math.ceil(ms / 60_000);
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) return `in ${Math.round(hours / 24)} days`;
+  return ['in', hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -4,17 +4,21 @@ import { confirm } from '../../components/confirm';
 import { Page } from '../../components/Page';
 import { ErrorState, Skeleton } from '../../components/states';
 import { showToast } from '../../components/toast';
+import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
+import { useEditLocalTournament } from '../../services/drawsOrganiser';
 import { useEditTournament, useTournamentDetail } from '../../services/tournaments';
 import { TournamentForm } from './TournamentForm';
 
 export default function EditTournament({
   route,
-  navigation,
-}: ScreenProps<'EditTournament'>): ReactNode {
+}: ScreenProps<'EditTournament'> | ScreenProps<'EditLocalTournament'>): ReactNode {
   const { id } = route.params;
   const { data, error, refetch, isFetchedAfterMount } = useTournamentDetail(id);
-  const edit = useEditTournament();
+  const navigation = useAppNavigation();
+  const editListed = useEditTournament();
+  const editLocal = useEditLocalTournament();
+  const local = data?.source === 'local';
   // A save replaces every fact, so the form must not start from a cached copy.
   if (!data || !isFetchedAfterMount) {
     return (
@@ -36,11 +40,12 @@ export default function EditTournament({
   return (
     <TournamentForm
       listed
+      local={local}
       initial={tournamentFacts.parse(data)}
       onSubmit={async (body) => {
         const cancelling = body.disruption === 'cancelled' && data.disruption !== 'cancelled';
         if (cancelling && !(await confirmCancelling())) throw new Error('Nothing was saved.');
-        await edit.mutateAsync({ params: { id }, body });
+        await (local ? editLocal : editListed).mutateAsync({ params: { id }, body });
         showToast('Changes saved');
         navigation.popTo('TournamentPage', { id });
       }}

@@ -1,3 +1,4 @@
+import { localDraft } from '@squash/core/draws/localApi';
 import {
   type TournamentDraft,
   tournamentDraft,
@@ -29,11 +30,18 @@ interface TournamentFormProps {
   initial: Partial<TournamentDraft>;
   /** It is listed already, so it can be called off and may have watchers. */
   listed?: boolean;
+  /** A member's own tournament, which needs a category and has no level. */
+  local?: boolean;
   onSubmit: (facts: TournamentFacts) => Promise<unknown>;
 }
 
-export function TournamentForm({ initial, listed, onSubmit }: TournamentFormProps): ReactNode {
-  const form = useZodForm(tournamentDraft, initial);
+export function TournamentForm({
+  initial,
+  listed,
+  local,
+  onSubmit,
+}: TournamentFormProps): ReactNode {
+  const form = useZodForm(local ? localDraft : tournamentDraft, initial);
   const { control, setValue } = form;
   const [country, city, disruption, startDate, entryClose] = useWatch({
     control,
@@ -60,7 +68,11 @@ export function TournamentForm({ initial, listed, onSubmit }: TournamentFormProp
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <DateField control={control} name="startDate" label="First day" />
       <DateField control={control} name="endDate" label="Last day" />
-      <Text tone="quiet">Leave the rest empty until it is announced.</Text>
+      <Text tone="quiet">
+        {local
+          ? 'It is listed in the public calendar, marked Local. Only a category is needed below.'
+          : 'Leave the rest empty until it is announced.'}
+      </Text>
       <CountryField control={control} name="countryCode" label="Country" />
       <CityField control={control} name="city" label="City" country={country ?? undefined} />
       {city ? (
@@ -79,12 +91,14 @@ export function TournamentForm({ initial, listed, onSubmit }: TournamentFormProp
             : 'Entries close at the end of this day.'
         }
       />
-      <TextField
-        control={control}
-        name="level"
-        label="Level"
-        hint="1 to 7 stars, or a word such as Gold"
-      />
+      {!local && (
+        <TextField
+          control={control}
+          name="level"
+          label="Level"
+          hint="1 to 7 stars, or a word such as Gold"
+        />
+      )}
       <TextField
         control={control}
         name="fee"

@@ -18,4 +18,14 @@ export interface TournamentTab extends LazyPart<TournamentTabProps> {
 /** The parts of a tournament's page. The first opens by default, under the full summary. */
 export const TOURNAMENT_TABS: [TournamentTab, ...TournamentTab[]] = [
   { value: 'info', label: 'Info', access: 'public', load: () => import('./InfoTab') },
+  { value: 'draws', label: 'Draws', access: 'user', load: () => import('../draws/DrawsTab') },
+  {
+    value: 'schedule',
+    label: 'Schedule',
+    access: 'user',
+    load: () => import('../draws/ScheduleTab'),
+  },
+  { value: 'players', label: 'Players', access: 'user', load: () => import('../draws/PlayersTab') },
+  { value: 'matches', label: 'Matches', access: 'user', load: () => import('../draws/MatchesTab') },
+  { value: 'results', label: 'Results', access: 'user', load: () => import('../draws/ResultsTab') },
 ];
