@@ -1,3 +1,19 @@
 import type { AreaRoutes } from '../../navigation/areaRoutes';
 
-export const routes: AreaRoutes = {};
+declare module '../../navigation/params' {
+  interface ScreenParams {
+    ClubStandings: { id: string; tab?: string };
+  }
+}
+
+export const routes: AreaRoutes = {
+  screens: {
+    ClubStandings: {
+      title: 'Club ladder',
+      path: 'clubs/:id/ladder',
+      access: 'user',
+      load: () => import('./ClubStandings'),
+    },
+  },
+  homeSections: [{ order: 25, access: 'user', load: () => import('./OpenChallenges') }],
+};

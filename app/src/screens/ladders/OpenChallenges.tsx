@@ -1,0 +1,25 @@
+import { challengeLabel, ladderPath } from '@squash/core/ladders/rules';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/layout';
+import { openPath } from '../../navigation/navigate';
+import { useOpenChallenges } from '../../services/ladders';
+import { ChallengeCard } from './ChallengeCard';
+
+export default function OpenChallenges(): ReactNode {
+  return useOpenChallenges().data?.items.map((challenge) => (
+    <Section
+      key={challenge.id}
+      title={challengeLabel(challenge.club.name)}
+      action={
+        <Button
+          kind="link"
+          label="See ladder"
+          onPress={() => openPath(ladderPath(challenge.club.id))}
+        />
+      }
+    >
+      <ChallengeCard challenge={challenge} />
+    </Section>
+  ));
+}

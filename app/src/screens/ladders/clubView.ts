@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export interface ClubViewProps {
+  clubId: string;
+  /** Scrolls with the list, above it. */
+  header: ReactNode;
+}

@@ -1,0 +1,43 @@
+import { alertsChanged } from '@squash/core/alerts/api';
+import { laddersApi } from '@squash/core/ladders/api';
+import {
+  useApiMutation,
+  useApiPages,
+  useApiQuery,
+  type ApiMutation,
+  type ApiPages,
+  type ApiQuery,
+} from '../api/hooks';
+import { useSocketEvent } from '../api/socket';
+
+type Api = typeof laddersApi;
+
+const changesLadder = { refresh: [laddersApi.read, laddersApi.openChallenges] };
+
+/** Whatever an opponent does to a challenge comes with an alert. */
+function useRefetchOnAlert<Query extends { refetch: () => unknown }>(query: Query): Query {
+  useSocketEvent(alertsChanged, () => void query.refetch());
+  return query;
+}
+
+export const useClubTable = (id: string): ApiPages<Api['clubTable']> =>
+  useApiPages(laddersApi.clubTable, { params: { id } });
+
+export const useLadder = (id: string): ApiPages<Api['read']> =>
+  useRefetchOnAlert(useApiPages(laddersApi.read, { params: { id } }));
+
+/** Kept on the device, so that the console opens from Home on a court with no signal. */
+export const useOpenChallenges = (): ApiQuery<Api['openChallenges']> =>
+  useRefetchOnAlert(useApiQuery(laddersApi.openChallenges, {}, { persist: true }));
+
+export const useJoinLadder = (): ApiMutation<Api['join']> =>
+  useApiMutation(laddersApi.join, changesLadder);
+
+export const useLeaveLadder = (): ApiMutation<Api['leave']> =>
+  useApiMutation(laddersApi.leave, changesLadder);
+
+export const useMakeChallenge = (): ApiMutation<Api['challenge']> =>
+  useApiMutation(laddersApi.challenge, changesLadder);
+
+export const useWithdrawChallenge = (): ApiMutation<Api['withdraw']> =>
+  useApiMutation(laddersApi.withdraw, changesLadder);
