@@ -1,19 +1,9 @@
-import type { Category } from '../categories/categories';
-import { parseCategories } from '../imports/cells/categories';
 import { readMonth } from '../imports/cells/dateParts';
 import { parseDay } from '../imports/cells/dates';
 import { isUnknown, plainText, quoted, Unreadable } from '../imports/cells/text';
 
 const MAX_RANK = 100_000;
 const MAX_POINTS = 10_000_000;
-
-export function parseOneCategory(text: string): Category | Unreadable {
-  if (text === '') return new Unreadable('The category is missing');
-  const { categories, unknown } = parseCategories(text);
-  const [only, another] = categories;
-  if (only && !another && unknown.length === 0) return only;
-  return new Unreadable(`${quoted(text)} is not one category. Write it as “Girls U15” or GU15`);
-}
 
 /** "3", "3rd", "#3" and "3.0"; a shared rank may be "=3", "3=" or "T3". */
 export function parseRank(text: string): number | Unreadable {

@@ -1,13 +1,15 @@
 import type { Category } from '@squash/core/categories/categories';
-import { parseOneCategory } from '@squash/core/federation/cells';
+import { parseCategory } from '@squash/core/draws/cells';
 import { isUnknown, nameKey, quoted, Unreadable } from '@squash/core/imports/cells/text';
 import type { Findings } from '../imports/findings';
 import type { Cells, TableRow } from '../imports/reader/table';
+import { remembering } from '../imports/remembering';
 import type { Context } from '../platform/context';
 import { findPlayers, identityOf, type NamedPlayer } from './players';
 
 const MAX_NAME_LENGTH = 80;
 const MAX_ID_LENGTH = 40;
+const NO_CATEGORY = new Unreadable('The category is missing');
 
 export const PLAYER_HEADINGS = {
   federationId: ['Federation ID', 'Player ID', 'Member ID', 'Membership number', 'SRFI ID', 'ID'],
@@ -51,6 +53,7 @@ function readRows<Field extends string, Facts>(
   reader: RecordReader<Field, Facts>,
 ): RecordRow<Facts>[] {
   const records = new Map<string, RecordRow<Facts>>();
+  const readCategory = remembering(parseCategory);
   for (const row of rows) {
     if (row.filled.length === 1) {
       findings.passOver(row, `${quoted(row.filled.join())} is a heading or a note`);
@@ -59,12 +62,12 @@ function readRows<Field extends string, Facts>(
     const cells = {
       name: parseName('player’s name', row.cells.name ?? '', MAX_NAME_LENGTH),
       federationId: parseId(row.cells.federationId ?? ''),
-      category: parseOneCategory(row.cells.category ?? ''),
+      category: row.cells.category ? readCategory(row.cells.category) : NO_CATEGORY,
       ...reader.read(row.cells),
     };
     const faults = Object.values(cells).filter((cell) => cell instanceof Unreadable);
     if (faults.length > 0) {
-      findings.problem(row, faults.map(({ message }) => message).join('. '));
+      findings.problem(row, faults.map(({ message }) => message.replace(/\.$/, '')).join('. '));
       continue;
     }
     const read = cells as Facts & NamedPlayer & { category: Category };

@@ -14,6 +14,7 @@ import { ProfileBanner } from '../../components/ProfileBanner';
 import { useUser } from '../../context/session';
 import { useMenu } from '../../navigation/menu';
 import type { TabProps } from '../../navigation/params';
+import VerifiedRecord from '../federation/VerifiedRecord';
 import { SignOutButton } from './SignOutButton';
 
 export default function Me({ navigation }: TabProps<'Me'>): ReactNode {
@@ -38,6 +39,7 @@ export default function Me({ navigation }: TabProps<'Me'>): ReactNode {
         <Fact label="Phone (private)" value={user.phone || 'Not given'} />
         <Fact label="E-mail address" value={user.email} />
       </Card>
+      {user.federationVerified && <VerifiedRecord player={user} />}
       <Button
         label="Edit profile"
         icon="create-outline"
