@@ -150,5 +150,11 @@ test.describe('staff', () => {
     const visitor = await openAs(await server.newPlayer('Visitor'), `/clubs/${id}`);
     await visitor.getByRole('tab', { name: 'Coaches' }).click();
     await expect(button(visitor, /Vera Kulkarni.*Coach/)).toBeVisible();
+
+    await button(page, /Vera Kulkarni.*Coach/).click();
+    const badge = page.getByRole('switch', { name: 'Verified coach' });
+    await badge.click();
+    await button(page, /^Remove$/).click();
+    await expect(badge).not.toBeChecked();
   });
 });

@@ -43,6 +43,8 @@ export const pin = z.object({
   lat: z.number(),
   lng: z.number(),
   count: z.number(),
+  /** The city that all its venues are in, if they share one. */
+  city: z.string().nullable(),
   /** The zoom at which a cluster comes apart. Null for one venue, or several at one spot. */
   splitsAt: z.number().nullable(),
   /** Empty for a cluster that comes apart. */
@@ -53,9 +55,10 @@ export type Pin = z.output<typeof pin>;
 export const townLabel = z.object({ name: z.string(), lat: z.number(), lng: z.number() });
 export type TownLabel = z.output<typeof townLabel>;
 
-export function pinLabel({ count, venues: [first], splitsAt }: Pin): string {
+export function pinLabel({ count, venues: [first], splitsAt, city }: Pin): string {
   if (count === 1 && first) return first.name;
-  return splitsAt === null ? `${count} venues here` : `${count} venues, zoom in`;
+  if (splitsAt === null) return `${count} venues here`;
+  return `${count} venues${city ? ` in ${city}` : ''}, zoom in`;
 }
 
 export const boundsAround = (positions: readonly Position[]): Bounds | null =>

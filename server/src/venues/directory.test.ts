@@ -86,7 +86,7 @@ test('a close view of the whole world is clustered until it is small', () => {
 test('venues at one spot come in one pin, since no zoom parts them', () => {
   const directory = directoryOf([{ name: 'Upstairs' }, { name: 'Downstairs' }]);
   const { pins } = pinsInView(directory, { ...WORLD, zoom: 12 });
-  expect(pins).toMatchObject([{ count: 2, splitsAt: null, venues: [{}, {}] }]);
+  expect(pins).toMatchObject([{ count: 2, city: 'Pune', splitsAt: null, venues: [{}, {}] }]);
 });
 
 test('a view may cross the date line', () => {

@@ -15,10 +15,10 @@ import type { VenueDirectory } from './directory';
 export const MAX_PINS = 200;
 const MAX_VENUES_AT_ONE_SPOT = 20;
 /** Leaves room for a thumb between pins. */
-const CLUSTER_PIXELS = 56;
+const CLUSTER_PIXELS = 46;
 const MOST_VENUES_KEPT_CLUSTERED = 60_000;
 
-type Clusters = Supercluster<{ venue: Club }>;
+type Clusters = Supercluster<{ venue: Club }, Pick<Pin, 'city'>>;
 type Spot = ReturnType<Clusters['getClusters']>[number];
 
 interface Chart {
@@ -42,6 +42,10 @@ function chartOf(directory: VenueDirectory, { city, type, country, q }: VenueFil
     radius: CLUSTER_PIXELS,
     extent: TILE_PIXELS,
     maxZoom: MAX_MAP_ZOOM,
+    map: ({ venue }) => ({ city: venue.city }),
+    reduce(cluster, { city }) {
+      if (cluster.city !== city) cluster.city = null;
+    },
   });
   clusters.load(
     venues.map((venue) => ({
@@ -59,11 +63,11 @@ function toPin(clusters: Clusters, { properties, geometry }: Spot): Pin {
   const [lng = 0, lat = 0] = geometry.coordinates;
   if (!('cluster_id' in properties)) {
     const { venue } = properties;
-    return { id: venue.id, lat, lng, count: 1, splitsAt: null, venues: [venue] };
+    return { id: venue.id, lat, lng, count: 1, city: venue.city, splitsAt: null, venues: [venue] };
   }
-  const { cluster_id: id, point_count: count } = properties;
+  const { cluster_id: id, point_count: count, city } = properties;
   const splitsAt = clusters.getClusterExpansionZoom(id);
-  const cluster = { id: `${count}@${lat},${lng}`, lat, lng, count };
+  const cluster = { id: `${count}@${lat},${lng}`, lat, lng, count, city };
   if (splitsAt <= MAX_MAP_ZOOM) return { ...cluster, splitsAt, venues: [] };
   const together = clusters.getLeaves(id, MAX_VENUES_AT_ONE_SPOT);
   return { ...cluster, splitsAt: null, venues: together.map((leaf) => leaf.properties.venue) };

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
 import { LEVEL_LABELS } from '../../components/levels';
 import { PagedList } from '../../components/PagedList';
 import { useClubPeople } from '../../services/venues';
-import { PersonRow } from './PersonRow';
+import { PlayerLink } from '../players/PlayerLink';
 
 const NOBODY = {
   members: {
@@ -29,7 +30,11 @@ export function ClubPeople({ clubId, which, header }: ClubPeopleProps): ReactNod
       query={useClubPeople(clubId, which)}
       header={header}
       empty={NOBODY[which]}
-      renderItem={(member) => <PersonRow player={member} detail={LEVEL_LABELS[member.level]} />}
+      renderItem={(member) => (
+        <Card>
+          <PlayerLink player={member} detail={LEVEL_LABELS[member.level]} />
+        </Card>
+      )}
     />
   );
 }

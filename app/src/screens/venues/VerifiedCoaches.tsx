@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { PlayerSheet } from '../../components/fields/PlayerField';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
@@ -21,17 +22,19 @@ export default function VerifiedCoaches(): ReactNode {
           message: 'A verified coach has a badge, and is listed on the pages of their home clubs.',
         }}
         renderItem={(coach) => (
-          <PersonRow
-            player={coach}
-            detail={coach.city}
-            trailing={
-              <IconButton
-                icon="close-circle-outline"
-                label={`Remove the badge of ${coach.name}`}
-                onPress={() => void setBadge(coach, false)}
-              />
-            }
-          />
+          <Card>
+            <PersonRow
+              player={coach}
+              detail={coach.city}
+              action={
+                <IconButton
+                  icon="close-circle-outline"
+                  label={`Remove the badge of ${coach.name}`}
+                  onPress={() => void setBadge(coach, false)}
+                />
+              }
+            />
+          </Card>
         )}
         footer={<Button label="Verify a coach" onPress={() => setChoosing(true)} />}
       />

@@ -34,7 +34,7 @@ const venue = (name: string) => ({
   address: null,
   sample: false,
 });
-const at = { lat: 18.5, lng: 73.8, splitsAt: null };
+const at = { lat: 18.5, lng: 73.8, city: 'Pune', splitsAt: null };
 const pins = [
   { ...at, id: 'one', count: 1, venues: [venue('Lakeside')] },
   { ...at, id: 'shared', count: 2, venues: [venue('Upstairs'), venue('Downstairs')] },
@@ -78,7 +78,7 @@ test("Google's map asks for the filtered pins of each view, and keeps them when 
 
 test('a cluster zooms in', async () => {
   await openMap();
-  fireEvent.press(await screen.findByLabelText('12 venues, zoom in'));
+  fireEvent.press(await screen.findByLabelText('12 venues in Pune, zoom in'));
   const center = { latitude: 18.5, longitude: 73.8 };
   expect(mockAnimateCamera).toHaveBeenCalledWith({ center, zoom: 13.5 });
 });

@@ -9,6 +9,8 @@ import { pinMarker, placeLabels } from './markers';
 /** Closer than this, the coarse coast would put seaside venues in the sea. */
 const LAST_COAST_ZOOM = 7;
 const CLOSEST_START_ZOOM = 13;
+const ROOM_FOR_NAMES = 64;
+const WORLD_MARGIN = 20;
 const CREDIT = 'Land: Natural Earth · Towns: GeoNames';
 
 export interface OutlineMap {
@@ -97,7 +99,7 @@ export function createOutlineMap(
     if (started) return void map.invalidateSize();
     started = true;
     const corners = L.latLngBounds([south, west], [north, east]);
-    const margin = Math.min(64, frame.clientHeight / 5);
+    const margin = east - west > 180 ? WORLD_MARGIN : ROOM_FOR_NAMES;
     map.fitBounds(corners, { padding: [margin, margin], maxZoom: CLOSEST_START_ZOOM });
   });
   sizeWatcher.observe(frame);
