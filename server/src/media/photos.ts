@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { removeMediaFile, storeMediaFile } from '../platform/mediaFiles';
 import { Refusal } from '../platform/refusal';
+import { clipExtension } from './clips';
 import { media } from './tables';
 
 const LONGEST_SIDE = 1280;
@@ -26,12 +27,16 @@ async function reencode(bytes: Buffer): Promise<Buffer> {
   }
 }
 
-export async function storePhoto(
+/** A video is kept as it was sent. */
+export async function storeUpload(
   context: Context,
   ownerId: string,
   bytes: Buffer,
 ): Promise<string> {
-  const url = await storeMediaFile(context, await reencode(bytes), 'webp');
+  const clip = clipExtension(bytes);
+  const url = clip
+    ? await storeMediaFile(context, bytes, clip)
+    : await storeMediaFile(context, await reencode(bytes), 'webp');
   await context.db.insert(media).values({ url, ownerId, createdAt: context.clock.now() });
   return url;
 }
@@ -42,7 +47,8 @@ export async function requireOwnPhoto(
   url: string,
 ): Promise<void> {
   const owned = await db.$count(media, and(eq(media.url, url), eq(media.ownerId, ownerId)));
-  if (owned === 0) throw new Refusal(400, 'Use a photo that you uploaded');
+  if (owned === 0 || !url.endsWith('.webp'))
+    throw new Refusal(400, 'Use a photo that you uploaded');
 }
 
 export async function discardPhoto(context: Context, url: string): Promise<void> {
@@ -51,7 +57,7 @@ export async function discardPhoto(context: Context, url: string): Promise<void>
 }
 
 /** Files go first, so that one that cannot be removed keeps its row and is tried again. */
-export async function discardPhotosOf(context: Context, ownerId: string): Promise<void> {
+export async function discardUploadsOf(context: Context, ownerId: string): Promise<void> {
   const owned = eq(media.ownerId, ownerId);
   for (const { url } of await context.db.select().from(media).where(owned)) {
     await removeMediaFile(context, url);
