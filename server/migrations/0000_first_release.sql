@@ -318,6 +318,31 @@ CREATE TABLE "media" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "news_feeds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"url" text NOT NULL,
+	"title" text,
+	"due_at" timestamp with time zone NOT NULL,
+	"checked_at" timestamp with time zone,
+	"last_error" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "news_feeds_url_unique" UNIQUE("url")
+);
+--> statement-breakpoint
+CREATE TABLE "news_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"feed_id" uuid,
+	"title" text NOT NULL,
+	"url" text NOT NULL,
+	"source" text NOT NULL,
+	"region" text NOT NULL,
+	"topic" text NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	"link_key" text NOT NULL,
+	"title_key" text NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "milestones" (
 	"name" text PRIMARY KEY NOT NULL
 );
@@ -491,6 +516,36 @@ CREATE TABLE "posts" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"match_id" uuid,
+	"title" text NOT NULL,
+	"status" text NOT NULL,
+	"youtube_id" text,
+	"local" boolean DEFAULT false NOT NULL,
+	"kept_private" boolean DEFAULT false NOT NULL,
+	"failure" text,
+	"attempt_id" uuid NOT NULL,
+	"sealed_upload_url" text,
+	"file_hash" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"active_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "youtube_accounts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sealed_refresh_token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "youtube_consents" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"state_hash" text NOT NULL,
+	"code_verifier" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -536,6 +591,7 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_organiser_id_users_id_fk" FOREIGN 
 ALTER TABLE "matches" ADD CONSTRAINT "matches_repeat_of_matches_id_fk" FOREIGN KEY ("repeat_of") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "matches" ADD CONSTRAINT "matches_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_items" ADD CONSTRAINT "news_items_feed_id_news_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."news_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_game_players" ADD CONSTRAINT "open_game_players_game_id_open_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."open_games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_game_players" ADD CONSTRAINT "open_game_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "open_games" ADD CONSTRAINT "open_games_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -560,6 +616,10 @@ ALTER TABLE "home_clubs" ADD CONSTRAINT "home_clubs_user_id_users_id_fk" FOREIGN
 ALTER TABLE "home_clubs" ADD CONSTRAINT "home_clubs_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "youtube_accounts" ADD CONSTRAINT "youtube_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "youtube_consents" ADD CONSTRAINT "youtube_consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -602,6 +662,10 @@ CREATE INDEX "matches_entered_by" ON "matches" USING btree ("entered_by","create
 CREATE INDEX "matches_open" ON "matches" USING btree ("status","changed_at") WHERE "matches"."status" in ('live', 'disputed');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_result_per_fixture" ON "matches" USING btree ("fixture_kind","fixture_id") WHERE "matches"."status" in ('pending', 'confirmed', 'disputed');--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "news_items_published_at_id_index" ON "news_items" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "news_items_feed_id_index" ON "news_items" USING btree ("feed_id");--> statement-breakpoint
+CREATE INDEX "news_items_link_key_index" ON "news_items" USING hash ("link_key");--> statement-breakpoint
+CREATE INDEX "news_items_title_key_index" ON "news_items" USING hash ("title_key");--> statement-breakpoint
 CREATE INDEX "open_game_players_user_id_index" ON "open_game_players" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "open_games_club_id_starts_at_index" ON "open_games" USING btree ("club_id","starts_at");--> statement-breakpoint
 CREATE INDEX "open_games_host_id_starts_at_index" ON "open_games" USING btree ("host_id","starts_at");--> statement-breakpoint
@@ -624,4 +688,7 @@ CREATE INDEX "watches_tournament_id_index" ON "watches" USING btree ("tournament
 CREATE INDEX "clubs_city_key_index" ON "clubs" USING btree ("city_key");--> statement-breakpoint
 CREATE INDEX "clubs_lat_lng_index" ON "clubs" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "posts_club_id_created_at_id_index" ON "posts" USING btree ("club_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "videos_owner_id_created_at_index" ON "videos" USING btree ("owner_id","created_at");--> statement-breakpoint
+CREATE INDEX "videos_status_active_at_index" ON "videos" USING btree ("status","active_at");--> statement-breakpoint
+CREATE INDEX "videos_match_id_index" ON "videos" USING btree ("match_id");

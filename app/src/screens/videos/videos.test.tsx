@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { videosApi, type Video } from '@squash/core/videos/api';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { keptVideos } from '../../services/videos/keptVideos';
 import { sendings } from '../../services/videos/sending';
@@ -44,7 +44,11 @@ const ready: Video = {
   failure: null,
 };
 const listOf = (...items: Video[]) => ({ items, nextCursor: null });
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function leftFromLastRun(ownerId = user.id) {
   const kept = { ...details, ownerId, mimeType: 'video/mp4' };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { LocalFile } from '../../api/filePart';
 import { createStore } from '../../api/store';
+import { storeUnsentWork } from '../../api/storedReplies';
 import { discardFile, keepFile } from './videoFiles';
 
 /** One key a video, so that two browser tabs cannot overwrite each other's. */
@@ -30,7 +31,7 @@ export async function loadKeptVideos(): Promise<void> {
 export async function keepVideo(video: KeptVideo, file: LocalFile): Promise<void> {
   try {
     await keepFile(video.id, file.uri);
-    await AsyncStorage.setItem(KEY_PREFIX + video.id, JSON.stringify(video));
+    await storeUnsentWork(KEY_PREFIX + video.id, JSON.stringify(video));
   } catch (cause) {
     throw new Error('The video could not be saved here. Free some space and try again.', { cause });
   }
