@@ -71,7 +71,8 @@ export const useTie = (id: string): ApiQuery<Ties['read']> =>
 export function useLeagueUpdates(leagueId: string | undefined): void {
   useRoom(leagueId ? leagueRoom(leagueId) : null);
   useSocketEvent(leagueChanged, (change) => {
-    if (change.leagueId === leagueId) void refreshQueries(READS);
+    if (change.leagueId === leagueId)
+      void refreshQueries(change.scoreOnly ? [tiesApi.read] : READS);
   });
 }
 

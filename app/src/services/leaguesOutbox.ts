@@ -10,6 +10,7 @@ import { credentials } from '../api/credentials';
 import { isOnline, onOnlineChange } from '../api/online';
 import { refreshQueries } from '../api/queryClient';
 import { createStore, useStore } from '../api/store';
+import { storeUnsentWork } from '../api/storedReplies';
 import { showTie } from './leagues';
 
 const KEY_PREFIX = 'leagues.result.';
@@ -66,7 +67,7 @@ async function load(): Promise<void> {
 }
 
 async function store(entry: UnsentResult): Promise<void> {
-  await AsyncStorage.setItem(keyOf(entry), JSON.stringify(entry));
+  await storeUnsentWork(keyOf(entry), JSON.stringify(entry));
   outbox.set([...without(entry), entry]);
 }
 

@@ -77,7 +77,9 @@ export const tieQuery = pageQuery.extend({
 export type TieQuery = z.output<typeof tieQuery>;
 
 export const leagueRoom = (leagueId: string): Room => `league:${leagueId}`;
-export const leagueChanged = socketEvent<{ leagueId: string }>('league:changed');
+
+/** With `scoreOnly`, nothing but the live score of a rubber has moved. */
+export const leagueChanged = socketEvent<{ leagueId: string; scoreOnly?: true }>('league:changed');
 
 const access = 'user';
 const onOne = { access, params: byId } as const;

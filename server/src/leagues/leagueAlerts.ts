@@ -17,7 +17,12 @@ export interface News {
 export const leagueAlerts = (league: LeagueRow, { to, except, text, ...rest }: News): NewAlert[] =>
   [...new Set(to)]
     .filter((userId) => userId !== except)
-    .map((userId) => ({ userId, kind: 'league', text: `${league.name}: ${text}`, ...rest }));
+    .map((userId) => ({
+      userId,
+      kind: 'league',
+      text: `${league.name}${league.sample ? ' (Sample)' : ''}: ${text}`,
+      ...rest,
+    }));
 
 export const playersOfTie = (
   season: LeagueTeams,

@@ -1,16 +1,18 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { leagueChanged, leagueRoom } from '@squash/core/leagues/api';
 import { mayMarkRubbers } from '@squash/core/leagues/permissions';
 import { pairRubber } from '@squash/core/leagues/tieSheet';
 import type { FixtureRef } from '@squash/core/matches/match';
 import { loadPlayers } from '../accounts/playerSummaries';
 import type { FixtureRules } from '../matches/fixtures';
 import type { Context } from '../platform/context';
+import { broadcast } from '../platform/realtime';
 import { only } from '../platform/sql';
 import { localDay } from '../tournaments/moments';
 import { loadTie, lockTie, rubberOf, tieOfRubber } from './openTie';
 import { opponentsText, tieLink } from './presentation';
 import { settleTie } from './settleTie';
-import { rubbers } from './tables';
+import { rubbers, ties } from './tables';
 
 export const rubberRef = (id: string): FixtureRef => ({ kind: 'rubber', id });
 
@@ -52,7 +54,16 @@ export const rubberRules: FixtureRules = {
     const tieId = await tieOfRubber(context, id);
     return tieId !== undefined && mayMarkRubbers((await loadTie(context, tieId)).sheet, user);
   },
-  onProgress: (context, id, { matchId }) => noteOnRubber(context, id, { matchId }),
+  async onProgress(context, id, { matchId }) {
+    const [known] = await context.db
+      .select({ leagueId: ties.leagueId })
+      .from(rubbers)
+      .innerJoin(ties, eq(ties.id, rubbers.tieId))
+      .where(and(eq(rubbers.id, id), eq(rubbers.matchId, matchId)));
+    if (known)
+      broadcast(context, leagueRoom(known.leagueId), leagueChanged, { ...known, scoreOnly: true });
+    else await noteOnRubber(context, id, { matchId });
+  },
   onResult: (context, id, outcome) =>
     noteOnRubber(context, id, outcome ?? { matchId: null, result: null }),
 };

@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   team: { gap: 0 },
   place: { minWidth: 16 },
-  cell: { minWidth: 30, textAlign: 'right' },
+  cell: { minWidth: 30, fontSize: 13, textAlign: 'right' },
 });

@@ -72,7 +72,7 @@ export const routes: AreaRoutes = {
       load: () => import('./RubberForm'),
     },
   },
-  homeSections: [{ order: 15, access, load: () => import('./NextInLeagues') }],
+  homeSections: [{ order: 50, access, load: () => import('./NextInLeagues') }],
   menu: [{ label: 'Leagues', icon: 'shield-outline', path: '/leagues', order: 20, shortcut: true }],
   background: [{ access, load: () => import('./ResultUploads') }],
 };
