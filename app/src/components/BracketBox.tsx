@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Position } from '@squash/core/draws/bracket';
 import { space } from '../theme/theme';
@@ -64,7 +64,7 @@ interface BracketBoxProps {
 }
 
 /** One match on a draw sheet. */
-export function BracketBox({ cell, onOpen }: BracketBoxProps): ReactNode {
+export const BracketBox = memo(function BracketBox({ cell, onOpen }: BracketBoxProps): ReactNode {
   const { id, lines, note, live, badge, highlighted } = cell;
   return (
     <Card
@@ -85,7 +85,7 @@ export function BracketBox({ cell, onOpen }: BracketBoxProps): ReactNode {
       ) : null}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { gap: space.xs, padding: 10, borderRadius: space.md },

@@ -61,6 +61,17 @@ export function dayText(day: string | null, today: string): string {
   return day === today ? 'Today' : dayWithWeekday(day);
 }
 
+/** As `whenText`, with "Today" by the venue's calendar. The match's own time gives its offset. */
+export function whenFromNow(
+  match: Pick<DrawMatch, 'day' | 'time' | 'scheduledAt'>,
+  now: number,
+): string | null {
+  const { day, time, scheduledAt } = match;
+  if (!day || !time || !scheduledAt) return whenText(match);
+  const offset = Date.parse(`${day}T${time}:00Z`) - Date.parse(scheduledAt);
+  return `${dayText(day, new Date(now + offset).toISOString().slice(0, 10))} ${time}`;
+}
+
 /** "in 2 h 10 min". Empty once the time has come: matches often start late. */
 export function countdownText(ms: number): string {
   if (ms <= 0) return '';

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { resultSentence, stageText } from '@squash/core/draws/wording';
 import type { Tournament } from '@squash/core/tournaments/tournament';
 import { users } from '../accounts/tables';
@@ -26,7 +26,13 @@ export async function publishDraw(context: Context, { id, name }: Tournament): P
     .select({ localId: entries.userId, claimantId: users.id })
     .from(entries)
     .leftJoin(federationPlayers, eq(federationPlayers.id, entries.playerId))
-    .leftJoin(users, eq(users.federationId, federationPlayers.federationId))
+    .leftJoin(
+      users,
+      and(
+        eq(users.federationId, federationPlayers.federationId),
+        isNull(users.deletionRequestedAt),
+      ),
+    )
     .where(and(eq(entries.tournamentId, id), inADraw));
   const playerIds = players.flatMap(({ localId, claimantId }) => localId ?? claimantId ?? []);
   await raiseAlerts(

@@ -5,7 +5,7 @@ import { seedDraws } from './demo';
 import { drawFixtures } from './fixture';
 import { drawsImporter } from './imports/drawsImporter';
 import { entriesImporter } from './imports/entriesImporter';
-import { purgeDraws } from './localTournaments';
+import { purgeDraws } from './purge';
 import { drawRoutes } from './routes';
 
 export const drawsArea: Area = {

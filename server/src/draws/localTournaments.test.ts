@@ -10,7 +10,7 @@ import { sampleId } from '../platform/demo';
 import type { TestUser } from '../testing/apiClient';
 import { sharedTestServer } from '../testing/testServer';
 import { testFacts } from '../tournaments/testFacts';
-import { purgeDraws } from './localTournaments';
+import { purgeDraws } from './purge';
 import { A_WINS } from './testDraws';
 
 const server = sharedTestServer({ now: '2030-03-01T06:00:00Z', settings: { SEED: 'demo' } });
@@ -131,6 +131,18 @@ describe('local tournaments', () => {
     await organiser.call(organiserApi.makeDraw, { params: draw });
     await purgeDraws(server.context, ali.id);
     expect(Object.values(namesOf((await sheet())[0]!)).sort()).toEqual(['Ben', 'Former player']);
+  });
+
+  it('blanks and cancels a purged organiser’s tournament that has no draw', async () => {
+    const { organiser, draw, invited } = await localEvent();
+    const ali = await invited('Ali');
+    await purgeDraws(server.context, organiser.id);
+    expect(await server.call(tournamentsApi.detail, { params: draw })).toMatchObject({
+      name: 'Local tournament',
+      status: 'cancelled',
+      changes: [],
+    });
+    expect((await ali.call(localApi.own)).items).toEqual([]);
   });
 });
 

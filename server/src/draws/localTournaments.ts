@@ -20,11 +20,11 @@ import { readTournament, toStored } from '../tournaments/lookup';
 import { tournaments } from '../tournaments/tables';
 import { organisedBy } from './access';
 import { publishDraw } from './announcements';
-import { inADraw, selectEntrants } from './entrants';
+import { selectEntrants } from './entrants';
 import { asOrganiser, readEntry, requireUndrawn, requireVisible, type DrawRef } from './organising';
 import { newSheet } from './settle';
 import { lockDraws, saveSheet, tellViewers } from './sheet';
-import { entries, referees } from './tables';
+import { entries } from './tables';
 
 const MAX_PER_ORGANISER = 20;
 
@@ -214,10 +214,3 @@ export const makeDraw = (
     );
     await publishDraw(context, tournament);
   });
-
-/** A place in a draw stays, as "Former player", so that opponents keep their results. */
-export async function purgeDraws({ db }: Context, userId: string): Promise<void> {
-  await db.delete(referees).where(eq(referees.userId, userId));
-  await db.delete(entries).where(and(eq(entries.userId, userId), sql`not ${inADraw}`));
-  await db.update(entries).set({ userId: null }).where(eq(entries.userId, userId));
-}

@@ -22,7 +22,7 @@ import {
   storeResult,
   tellViewers,
 } from './sheet';
-import { drawMatches, entries, referees, type EntryRow } from './tables';
+import { drawMatches, entries, referees, type DrawMatchRow, type EntryRow } from './tables';
 
 const MAX_REFEREES = 100;
 
@@ -81,13 +81,17 @@ export async function reschedule(
 ): Promise<void> {
   const tournament = await tournamentOfMatch(context, user, id);
   const { startDate, endDate } = tournament;
-  if (slot.day && (slot.day < startDate || slot.day > endDate)) {
-    throw new Refusal(
-      400,
-      `Choose a day of the tournament, ${daySpan(startDate, endDate)}, or change its dates first`,
-    );
-  }
-  await changeDrawMatch(context, id, (row) => withSlot(row, slot, zoneOf(tournament)), user);
+  const isOutside = slot.day !== null && (slot.day < startDate || slot.day > endDate);
+  const move = (row: DrawMatchRow): DrawMatchRow => {
+    if (isOutside && slot.day !== row.day) {
+      throw new Refusal(
+        400,
+        `Choose a day of the tournament, ${daySpan(startDate, endDate)}, or change its dates first`,
+      );
+    }
+    return withSlot(row, slot, zoneOf(tournament));
+  };
+  await changeDrawMatch(context, id, move, user);
 }
 
 export async function enterResult(

@@ -1,4 +1,4 @@
-import { categoryLabel } from '@squash/core/categories/categories';
+import { categoryLabel, type Category } from '@squash/core/categories/categories';
 import type { PlayOverview } from '@squash/core/draws/api';
 import type { BestOf } from '@squash/core/draws/drawMatch';
 import { useState, type ReactNode } from 'react';
@@ -19,9 +19,17 @@ const LENGTHS = ([5, 3] as const).map((value) => ({ value, label: `Best of ${val
 
 type CategoryDeskProps = PlayOverview['categories'][number] & { id: string };
 
-function BeforeTheDraw({ id, category, entries }: CategoryDeskProps): ReactNode {
+function useCategoryTab(id: string, category: Category): (tab: 'draws' | 'players') => void {
   const navigation = useAppNavigation();
   const [, choose] = usePlayChoices(id);
+  return (tab) => {
+    choose({ category });
+    navigation.popTo('TournamentPage', { id, tab });
+  };
+}
+
+function BeforeTheDraw({ id, category, entries }: CategoryDeskProps): ReactNode {
+  const show = useCategoryTab(id, category);
   const [inviting, setInviting] = useState(false);
   const [bestOf, setBestOf] = useState<BestOf>(5);
   const asked = useEntries(id, { category, q: '' }).items;
@@ -37,8 +45,7 @@ function BeforeTheDraw({ id, category, entries }: CategoryDeskProps): ReactNode 
     });
     if (!sure) return;
     await make.mutateAsync({ params: { id, category }, body: { bestOf } });
-    choose({ category });
-    navigation.popTo('TournamentPage', { id, tab: 'draws' });
+    show('draws');
   }
 
   return (
@@ -84,6 +91,7 @@ export function CategoryDesk({
 }: CategoryDeskProps & { local: boolean }): ReactNode {
   const { id, category, entries, drawn } = desk;
   const remove = useRemoveDraw();
+  const show = useCategoryTab(id, category);
   async function takeDown(): Promise<void> {
     const sure = await confirm({
       title: `Take the ${categoryLabel(category)} draw down?`,
@@ -100,6 +108,11 @@ export function CategoryDesk({
         {entries} entered ·{' '}
         {drawn ? 'Open a match in the draw to set its time or result' : 'No draw yet'}
       </Text>
+      <Button
+        kind="raised"
+        label={drawn ? 'Open the draw' : 'Players and seeds'}
+        onPress={() => show(drawn ? 'draws' : 'players')}
+      />
       {drawn && (
         <Button
           kind="danger"

@@ -1,6 +1,8 @@
 import type { Category } from '@squash/core/categories/categories';
+import type { DrawMatch } from '@squash/core/draws/drawMatch';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { Bracket } from '../../components/Bracket';
+import type { BracketCell } from '../../components/BracketBox';
 import { Page } from '../../components/Page';
 import { EmptyState } from '../../components/states';
 import { useUser } from '../../context/session';
@@ -11,6 +13,19 @@ import { cellOf } from './drawLines';
 import { usePlayChoices } from './playChoices';
 import { CategoryChips, drawnCategories, NO_DRAW, playTab, type PlayTabProps } from './playTab';
 
+/** An unchanged match keeps its cell, so a live score redraws one box and not the sheet. */
+function cellMaker(ownEntryIds: string[]): (match: DrawMatch) => BracketCell {
+  const cells = new WeakMap<DrawMatch, BracketCell>();
+  return (match) => {
+    const cell = cells.get(match) ?? {
+      ...cellOf(match, ownEntryIds),
+      badge: match.status === 'live' && <LivePill match={match} />,
+    };
+    cells.set(match, cell);
+    return cell;
+  };
+}
+
 function CategoryDraw({
   tournament,
   overview: { own },
@@ -20,13 +35,8 @@ function CategoryDraw({
   const navigation = useAppNavigation();
   const query = useDraw(tournament.id, category);
   const matches = query.data?.items;
-  const cells = useMemo(() => {
-    const ownIds = own.map(({ id }) => id);
-    return (matches ?? []).map((match) => ({
-      ...cellOf(match, ownIds),
-      badge: match.status === 'live' && <LivePill match={match} />,
-    }));
-  }, [matches, own]);
+  const cellFor = useMemo(() => cellMaker(own.map(({ id }) => id)), [own]);
+  const cells = useMemo(() => matches?.map(cellFor) ?? [], [matches, cellFor]);
   const open = useCallback(
     (id: string) => navigation.navigate('DrawMatchPage', { id }),
     [navigation],

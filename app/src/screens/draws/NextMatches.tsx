@@ -1,5 +1,5 @@
 import type { NextMatch } from '@squash/core/draws/api';
-import { countdownText, playerOn, stageText } from '@squash/core/draws/wording';
+import { countdownText, playerOn, stageText, whenFromNow } from '@squash/core/draws/wording';
 import { opponentOf } from '@squash/core/scoring/format';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
@@ -45,7 +45,7 @@ function NextMatchCard({
         {match.sample ? ' (Sample)' : ''} · {stageText(match)}
       </Text>
       <GamesLine match={match} />
-      <MatchPills match={match} />
+      <MatchPills match={match} when={whenFromNow(match, now)} />
     </Card>
   );
 }

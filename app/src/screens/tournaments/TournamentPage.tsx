@@ -1,9 +1,11 @@
 import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Column } from '../../components/layout';
+import { Column, Row } from '../../components/layout';
 import { sharePath } from '../../components/links';
 import { Page } from '../../components/Page';
+import { SampleTag } from '../../components/Pill';
 import { EmptyState, ErrorState, Skeleton } from '../../components/states';
 import { TabStrip } from '../../components/TabStrip';
 import { Text } from '../../components/Text';
@@ -76,9 +78,12 @@ export default function TournamentPage({
       {tab === firstTab ? (
         <TournamentSummary tournament={tournament} now={season.now} clashes={clashes} />
       ) : (
-        <Text variant="heading" role="heading" aria-level={2}>
-          {tournament.name}
-        </Text>
+        <Row wrap spread>
+          <Text variant="heading" role="heading" aria-level={2} style={styles.name}>
+            {tournament.name}
+          </Text>
+          {tournament.sample && <SampleTag />}
+        </Row>
       )}
       <TabStrip
         options={TOURNAMENT_TABS}
@@ -103,3 +108,5 @@ export default function TournamentPage({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -280,7 +280,13 @@ export class DrawPlan {
       category: this.category,
       round: roundName(match.round, match.rounds),
     });
-    const detail = [stage, facts.When, facts.Court && courtText(facts.Court), facts.Score]
+    const detail = [
+      stage,
+      facts.When,
+      facts.Court && courtText(facts.Court),
+      facts.Winner && `${facts.Winner} won`,
+      facts.Score,
+    ]
       .filter(Boolean)
       .join(' · ');
     const summary = { title: facts.Players, detail };

@@ -58,7 +58,17 @@ export const entriesImporter: Importer<keyof typeof headings> = {
           const changes = list.keep(entry, { ...player, club }, (message) =>
             findings.warning(row, message),
           );
-          const summary = { title: player.name, detail: categoryLabel(category) };
+          const summary = {
+            title: player.name,
+            detail: [
+              categoryLabel(category),
+              entry.federationId,
+              entry.seed && `Seed ${entry.seed}`,
+              entry.club,
+            ]
+              .filter(Boolean)
+              .join(' · '),
+          };
           if (entry.isNew) findings.created(row, summary);
           else findings.matched(row, summary, changes);
         });
