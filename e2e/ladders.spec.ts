@@ -7,6 +7,7 @@ import { expect, test } from './support/fixtures';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
+const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
 
 test('acceptance 11: position 5 can challenge position 2 but not position 1', async ({
@@ -31,7 +32,7 @@ test('acceptance 11: position 5 can challenge position 2 but not position 1', as
 
   await button(page, /^2 Kabir Shah/).click();
   await button(page, 'Send challenge').click();
-  await expect(page.getByText('You challenged Kabir Shah')).toBeVisible();
+  await expect(shown(page, 'You challenged Kabir Shah')).toBeVisible();
   await expect(page.getByText('Can challenge')).toHaveCount(0);
 
   await button(page, 'Withdraw challenge').click();
@@ -53,7 +54,7 @@ test('two members start a ladder, and the challenger climbs when the win is conf
   await button(second, 'Join ladder').click();
   await button(second, 'Challenge Tanvi Joshi, position 1').click();
   await button(second, 'Send challenge').click();
-  await expect(first.getByText('Uma Iyer challenged you')).toBeVisible();
+  await expect(shown(first, 'Uma Iyer challenged you')).toBeVisible();
   await button(second, 'Record result').click();
   for (const game of [1, 2, 3]) {
     await second.getByLabel(`Game ${game}, You`).fill('11');

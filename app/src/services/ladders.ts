@@ -21,10 +21,10 @@ function useRefetchOnAlert<Query extends { refetch: () => unknown }>(query: Quer
 }
 
 export const useClubTable = (id: string): ApiPages<Api['clubTable']> =>
-  useApiPages(laddersApi.clubTable, { params: { id } });
+  useApiPages(laddersApi.clubTable, { params: { id }, query: {} });
 
 export const useLadder = (id: string): ApiPages<Api['read']> =>
-  useRefetchOnAlert(useApiPages(laddersApi.read, { params: { id } }));
+  useRefetchOnAlert(useApiPages(laddersApi.read, { params: { id }, query: {} }));
 
 /** Kept on the device, so that the console opens from Home on a court with no signal. */
 export const useOpenChallenges = (): ApiQuery<Api['openChallenges']> =>

@@ -5,7 +5,7 @@ import { blockedBetween } from '../accounts/visibility';
 import { matches } from '../matches/tables';
 import type { Context } from '../platform/context';
 import { clubs } from '../venues/tables';
-import { positionsOn } from './positions';
+import { takingPart } from './positions';
 import { challenges, ladders, type ChallengeRow } from './tables';
 
 export const involving = (userId: SQLWrapper | string): SQL =>
@@ -17,13 +17,17 @@ const itsResult = and(
   inArray(matches.status, ['pending', 'confirmed', 'disputed']),
 );
 
+const takesPart = (userId: SQLWrapper): SQL =>
+  sql`exists (select 1 from (${takingPart(challenges.ladderId)}) as entry where entry.user_id = ${userId})`;
+
 /** Open, within its deadline, and between two players who can still meet. */
 export const isPlayable = ({ clock }: Context): SQL =>
   sql`(${and(
     eq(challenges.status, 'open'),
     gt(challenges.deadline, clock.now()),
     not(blockedBetween(challenges.challengerId, challenges.defenderId)),
-    sql`(select count(*) from (${positionsOn(challenges.ladderId)}) as placed where ${involving(sql`placed.user_id`)}) = 2`,
+    takesPart(challenges.challengerId),
+    takesPart(challenges.defenderId),
   )})`;
 
 /**

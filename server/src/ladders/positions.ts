@@ -19,11 +19,11 @@ export async function ladderIdOf({ db }: Context, clubId: string): Promise<strin
 }
 
 /**
- * The `user_id` and `position` of those who take part. Someone who is not listed as a member of
- * the club sits out: they keep their rung but hold no position, so they stand in nobody's way.
+ * The `user_id` and `rung` of those who take part. Someone who is not listed as a member of the
+ * club sits out: they keep their rung but hold no position, so they stand in nobody's way.
  */
-export const positionsOn = (ladderId: SQLWrapper | string): SQL =>
-  sql`select ${ladderPlayers.userId}, (row_number() over (order by ${ladderPlayers.rung}))::int as position
+export const takingPart = (ladderId: SQLWrapper | string): SQL =>
+  sql`select ${ladderPlayers.userId}, ${ladderPlayers.rung}
     from ${ladderPlayers}
     join ${users} on ${users.id} = ${ladderPlayers.userId}
     join ${ladders} on ${ladders.id} = ${ladderPlayers.ladderId}

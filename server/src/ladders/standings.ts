@@ -12,13 +12,15 @@ import { ratingTable } from '../rankings/ratingTables';
 import { readVenue } from '../venues/records';
 import { homeClubs } from '../venues/tables';
 import { involving, isOpen, readChallenges } from './challengeRows';
-import { entriesOf, ladderIdOf, positionsOn } from './positions';
+import { entriesOf, ladderIdOf, takingPart } from './positions';
 import { challenges, ladderPlayers } from './tables';
 
 type Place = Omit<LadderPlace, 'canChallenge'>;
 
 const position = sql<number>`placed.position`;
-const placedOn = (ladderId: string): SQL => sql`(${positionsOn(ladderId)}) as placed`;
+const placedOn = (ladderId: string): SQL =>
+  sql`(select user_id, (row_number() over (order by rung))::int as position
+    from (${takingPart(ladderId)}) as entry) as placed`;
 const openOn = (context: Context, ladderId: string): SQL | undefined =>
   and(eq(challenges.ladderId, ladderId), isOpen(context));
 
@@ -35,14 +37,13 @@ async function readPlaces(
   among?: SQL,
 ): Promise<Page<Place>> {
   const paging = keyset(query, 'asc', [position]);
-  const engaged = sql`select unnest(array[${challenges.challengerId}, ${challenges.defenderId}])
-    from ${challenges} where ${openOn(context, ladderId)}`;
+  const open = and(involving(sql`placed.user_id`), openOn(context, ladderId));
   const rows = await context.db
     .select({
       ...summaryColumns,
       position,
       shown: meetableBy(viewerId).mapWith(Boolean),
-      engaged: sql<boolean>`${users.id} in (${engaged})`,
+      engaged: sql<boolean>`exists (select 1 from ${challenges} where ${open})`,
       cursor: paging.cursor,
     })
     .from(users)

@@ -17,7 +17,7 @@ const HOW_IT_WORKS = `Challenge up to ${CHALLENGE_REACH} positions above and pla
 
 function headline({ own, joined, total }: Ladder): string {
   if (own) return `Position ${own.position} of ${total}`;
-  return joined ? 'You are sitting out' : 'You are not on it';
+  return joined ? 'You are sitting out' : 'You have not joined';
 }
 
 function advice({ own, targets, challenge }: Ladder): string | null {
