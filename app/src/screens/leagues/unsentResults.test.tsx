@@ -43,7 +43,10 @@ const VERSION_1 = `{"version":1,"ownerId":"${asha.id}","tieId":"tie","rubberId":
   "result":{"games":[],"winner":"A","ending":"walkover"},"replaces":[],"refusal":null}`;
 
 const sent = () => fakeApi.callsTo(tiesApi.enterResult);
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 const reconnect = () =>
   act(async () => [false, true].forEach((online) => onlineManager.setOnline(online)));
 
