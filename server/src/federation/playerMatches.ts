@@ -32,7 +32,8 @@ async function listMatches(
   const playedAs = (side: 'entryAId' | 'entryBId'): SQL =>
     sql`select ${drawMatches.id} from ${drawMatches}
       join ${entries} on ${entries.id} = ${drawMatches[side]} where ${players}`;
-  const paging = keyset(query, direction, [startTime, drawMatches.round, drawMatches.id]);
+  const court = sql`coalesce(${drawMatches.court}, '')`;
+  const paging = keyset(query, direction, [startTime, drawMatches.round, court, drawMatches.id]);
   const rows = await db
     .select({ match: drawMatches, cursor: paging.cursor })
     .from(drawMatches)
