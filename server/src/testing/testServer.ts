@@ -29,6 +29,8 @@ export interface TestServerOptions {
   /** Where the clock starts. */
   now?: string;
   settings?: Environment;
+  /** Keeps the embedded database in the data folder, as a real server does. Slower to start. */
+  onDisk?: boolean;
 }
 
 async function embeddedFromDump(): Promise<Database> {
@@ -40,10 +42,11 @@ async function embeddedFromDump(): Promise<Database> {
 export async function startTestServer({
   now,
   settings,
+  onDisk,
 }: TestServerOptions = {}): Promise<TestServer> {
   const { TEST_DATABASE_URL } = process.env;
   const postgres = TEST_DATABASE_URL ? await scratchDatabase(TEST_DATABASE_URL) : undefined;
-  const embedded = postgres ? undefined : await embeddedFromDump();
+  const embedded = postgres || onDisk ? undefined : await embeddedFromDump();
   const config = readConfig({
     DATA_DIR: await mkdtemp(join(tmpdir(), 'squash-test-')),
     DATABASE_URL: postgres?.url,

@@ -15,6 +15,7 @@ import { SampleTag } from '../../components/Pill';
 import { ErrorText } from '../../components/states';
 import { Text } from '../../components/Text';
 import { showError, showToast } from '../../components/toast';
+import { openPath } from '../../navigation/navigate';
 import { requestCode, signIn, useSignInOptions } from '../../services/accounts';
 import { Surface } from '../../theme/surface';
 import { radius, space } from '../../theme/theme';
@@ -129,6 +130,7 @@ export function SignInCard(): ReactNode {
             )}
           </Card>
         </Surface>
+        <Button kind="link" label="What we collect" onPress={() => openPath('/privacy')} />
         {options && options.sampleAccounts.length > 0 && (
           <Section title="Or try an account" action={<SampleTag />}>
             {options.sampleAccounts.map((account) => (

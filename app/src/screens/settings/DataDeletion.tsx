@@ -41,7 +41,7 @@ export default function DataDeletion(): ReactNode {
       <Card>
         <Fact
           label="At once"
-          value="You are signed out on every device. Your profile and phone number are hidden from everyone."
+          value="You are signed out on every device. Your profile and phone number are hidden from everyone. Videos that have not uploaded leave this app."
         />
         <Fact
           label={`Within ${PURGE_WITHIN_DAYS} days`}
@@ -49,7 +49,7 @@ export default function DataDeletion(): ReactNode {
         />
         <Fact
           label="What stays"
-          value="Your opponents keep their results, against “Former player”. What the federation has published stays, with no link to you. Videos on YouTube stay until you remove them there."
+          value="Your opponents keep their results, against “Former player”. What the federation has published stays. Videos on YouTube stay until you remove them there."
         />
       </Card>
       {unsent > 0 && (

@@ -17,7 +17,7 @@ const COLLECTED = {
   Squash:
     'Your matches, entries, teams and challenges make up histories, draws and tables. Your watch list and whom you follow decide your alerts.',
   'Photos and videos':
-    'Photos lose their GPS tags on upload. A video goes to your own YouTube account, with your consent.',
+    'Photos lose their GPS tags on upload. A video goes to your own YouTube account, with your consent. We keep its title and an encrypted key for uploading.',
   'Other companies':
     'There are no adverts or analytics. Google draws the maps on phones, and YouTube plays the videos.',
   'How long': `Until you request deletion in Settings. That hides your profile at once and erases your data within ${PURGE_WITHIN_DAYS} days.`,
