@@ -20,9 +20,9 @@ const ladder: Ladder = {
 };
 
 test('marks whom the reader can challenge, and shows a refusal as it is', async () => {
-  fakeApi
-    .on(laddersApi.read, ladder)
-    .on(laddersApi.challenge, refusal(409, 'This player has an open challenge already'));
+  fakeApi.on(laddersApi.read, ladder).on(laddersApi.challenge, () => {
+    throw refusal(409, 'This player has an open challenge already');
+  });
   await renderApp('/rankings?tab=ladder', { user });
   expect(await screen.findByText('Position 3 of 3')).toBeOnTheScreen();
   expect(screen.getByText('Player not available')).toBeOnTheScreen();
