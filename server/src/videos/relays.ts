@@ -25,11 +25,11 @@ async function youtubeRelay(context: Context, ownerId: string): Promise<Relay> {
   const settings = requireYoutube(context);
   const client = await clientFor(context, ownerId);
 
-  async function learnFrom({ fault }: YoutubeRefusal, video: VideoRow): Promise<void> {
+  async function learnFrom({ fault, statusCode }: YoutubeRefusal, video: VideoRow): Promise<void> {
     context.log.warn(fault, 'YouTube upload failed');
     if (isConsentLost(fault)) await forgetYoutubeAccount(context, ownerId);
-    // An address that YouTube has refused would fail every retry too.
-    else if (!isPassing(fault) && fault.status !== 429) {
+    // Unless time cures the fault, the same address would fail every retry too.
+    else if (!isPassing(fault) && statusCode !== 429) {
       await recordAttempt(context, video, { sealedUploadUrl: null });
     }
   }

@@ -13,6 +13,7 @@ const LONGEST_SILENCE_MS = 2 * MINUTE_MS;
 
 export interface SpooledFile {
   size: number;
+  /** One of the types that YouTube takes. */
   type: string;
   hash: string;
   /** Fills the buffer from that position, and gives the filled part. */
@@ -59,7 +60,7 @@ export async function withSpooledFile<Result>(
     if (size === 0) throw new Refusal(400, 'The video file is empty');
     return await use({
       size,
-      type: upload.mimetype,
+      type: upload.mimetype.startsWith('video/') ? upload.mimetype : 'application/octet-stream',
       hash: hash.digest('hex'),
       async read(buffer, position) {
         const { bytesRead } = await handle.read(buffer, 0, buffer.length, position);

@@ -14,13 +14,16 @@ import { withSpooledFile, type SpooledFile } from './spool';
 
 /** Bounds the disk that one person can fill. */
 const MAX_UPLOADS_AT_ONCE = 3;
-/** The types that YouTube takes. */
-const VIDEO_TYPE = /^(video\/[\w.+-]+|application\/octet-stream)$/;
+/** A part that names no type arrives as text/plain, so a video's file name counts too. */
+const VIDEO_TYPE = /^(video\/|application\/octet-stream$)/;
+const VIDEO_NAME = /\.(mp4|m4v|mov|webm|mkv|avi|3gp)$/i;
 
 const uploadsUnderWay = perServer(() => new Set<{ ownerId: string }>());
 
 function describedVideo(ownerId: string, upload: MultipartFile, query: object): NewVideo {
-  if (!VIDEO_TYPE.test(upload.mimetype)) throw new Refusal(400, 'Choose a video file');
+  if (!VIDEO_TYPE.test(upload.mimetype) && !VIDEO_NAME.test(upload.filename)) {
+    throw new Refusal(400, 'Choose a video file');
+  }
   const fields = Object.values(upload.fields)
     .flat()
     .flatMap((part) =>

@@ -42,6 +42,21 @@ describe('the local version', () => {
     expect((await asha.call(videosApi.list)).items).toEqual([]);
   });
 
+  it.each([
+    ['final.MOV', 'text/plain', 200],
+    ['final', 'video/quicktime', 200],
+    ['draw.pdf', 'application/pdf', 400],
+  ])('answers %s sent as %s with %i', async (name, type, status) => {
+    const { token } = await server.newPlayer('Asha');
+    const payload = new FormData();
+    payload.append('file', new Blob(['frames'], { type }), name);
+    const headers = { authorization: `Bearer ${token}` };
+    const url = '/videos/youtube?consent=true';
+    expect((await server.http.inject({ method: 'POST', url, headers, payload })).statusCode).toBe(
+      status,
+    );
+  });
+
   it('ties a video only to a match of one’s own', async () => {
     const asha = await server.newPlayer('Asha');
     const meera = await server.newPlayer('Meera');

@@ -70,8 +70,8 @@ export default function OlympicNews({ navigation }: ScreenProps<'OlympicNews'>):
       empty={{ icon: 'newspaper-outline', ...empty }}
       header={
         <Column gap="xs">
-          <Chips label="Region" options={REGIONS} value={region} onChange={setRegion} />
-          <Chips label="Topic" options={TOPICS} value={topic} onChange={setTopic} />
+          <Chips wrap label="Region" options={REGIONS} value={region} onChange={setRegion} />
+          <Chips wrap label="Topic" options={TOPICS} value={topic} onChange={setTopic} />
         </Column>
       }
     />

@@ -5,7 +5,7 @@ const addresses = new Map<string, string>();
 
 function inStore<Result>(
   mode: IDBTransactionMode,
-  use: (store: IDBObjectStore) => IDBRequest<Result>,
+  ask: (store: IDBObjectStore) => IDBRequest<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const opening = indexedDB.open('videos', 1);
@@ -13,7 +13,7 @@ function inStore<Result>(
     opening.onerror = () => reject(opening.error);
     opening.onsuccess = () => {
       const transaction = opening.result.transaction(STORE, mode);
-      const request = use(transaction.objectStore(STORE));
+      const request = ask(transaction.objectStore(STORE));
       transaction.oncomplete = () => resolve(request.result);
       transaction.onabort = () => reject(transaction.error);
       opening.result.close();
