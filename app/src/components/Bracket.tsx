@@ -84,6 +84,7 @@ export function Bracket({
 
   return (
     <PagedList
+      heavyRows
       query={{ ...query, items }}
       renderItem={(branch) => <BranchRow branch={branch} onOpen={onOpen} />}
       empty={empty}

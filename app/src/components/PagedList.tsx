@@ -31,7 +31,15 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Stays in view under the list. */
   footer?: ReactNode;
+  /** Rows that cost a lot to draw are added a few at a time, so that scrolling does not stall. */
+  heavyRows?: boolean;
 }
+
+const SMALL_BATCHES = {
+  initialNumToRender: 4,
+  maxToRenderPerBatch: 3,
+  updateCellsBatchingPeriod: 16,
+};
 
 const idOf = (item: unknown): string => (item as { id: string }).id;
 
@@ -43,6 +51,7 @@ export function PagedList<Item>({
   empty,
   header,
   footer,
+  heavyRows,
 }: PagedListProps<Item>): ReactNode {
   const margins = usePageMargins();
   const refreshControl = usePullToRefresh(query.refetch);
@@ -56,6 +65,7 @@ export function PagedList<Item>({
   return (
     <PageFrame footer={footer}>
       <FlatList
+        {...(heavyRows && SMALL_BATCHES)}
         data={items}
         keyExtractor={(item) => keyOf(item)}
         renderItem={({ item, index }) => <>{renderItem(item, index)}</>}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, arrayContains, eq, inArray, or } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, like, or } from 'drizzle-orm';
 import { alertsChanged, type Alert, type AlertKind } from '@squash/core/alerts/api';
 import type { Page, PageQuery } from '@squash/core/api/paging';
 import type { Context } from '../platform/context';
@@ -72,4 +72,9 @@ export async function purgeAlerts({ db }: Context, userId: string): Promise<void
   await db
     .delete(alerts)
     .where(or(eq(alerts.userId, userId), arrayContains(alerts.mentions, [userId])));
+}
+
+/** Removes the alerts that lead to a page, or to any of its tabs. */
+export async function removeAlertsAbout({ db }: Context, link: string): Promise<void> {
+  await db.delete(alerts).where(like(alerts.link, `${link}%`));
 }

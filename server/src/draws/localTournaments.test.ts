@@ -143,6 +143,7 @@ describe('local tournaments', () => {
       changes: [],
     });
     expect((await ali.call(localApi.own)).items).toEqual([]);
+    expect((await ali.call(alertsApi.list)).items).toEqual([]);
   });
 });
 

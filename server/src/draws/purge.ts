@@ -1,6 +1,8 @@
 import { and, eq, not } from 'drizzle-orm';
+import { removeAlertsAbout } from '../alerts/alerts';
 import type { Context } from '../platform/context';
 import { editTournament } from '../tournaments/byHand';
+import { tournamentLink } from '../tournaments/link';
 import { tournamentChanges, tournaments } from '../tournaments/tables';
 import { inADraw } from './entrants';
 import { lockDraws } from './sheet';
@@ -24,6 +26,7 @@ async function abandonTournaments(context: Context, organiserId: string): Promis
     await lockDraws(context, id);
     await db.delete(entries).where(eq(entries.tournamentId, id));
     await db.delete(referees).where(eq(referees.tournamentId, id));
+    await removeAlertsAbout(context, tournamentLink(id));
     await editTournament(context, id, {
       city,
       countryCode,
