@@ -1,7 +1,7 @@
 import { accountsApi } from '@squash/core/accounts/api';
 import type { OwnProfile } from '@squash/core/accounts/profile';
 import { creditsApi } from '@squash/core/support/credits';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { callApi } from '../api/client';
 import { queryKeyOf, useApiPages, type ApiPages } from '../api/hooks';
 import { queryClient } from '../api/queryClient';
@@ -33,6 +33,7 @@ export const useNotificationsAllowed = (): boolean | undefined =>
   useQuery({
     queryKey: ['device', 'notifications', useStore(permissionAnswers)],
     queryFn: notifier.isRegistered,
+    placeholderData: keepPreviousData,
   }).data;
 
 export const useVenueSources = (): ApiPages<typeof creditsApi.venueSources> =>

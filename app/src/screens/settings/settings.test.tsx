@@ -3,7 +3,6 @@ import { deletionApi } from '@squash/core/deletion/api';
 import { DEFAULT_FORMAT } from '@squash/core/scoring/format';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { credentials } from '../../api/credentials';
-import { queryClient } from '../../api/queryClient';
 import { UNNAMED_PLAYERS } from '../../services/scoring/knownPlayers';
 import { newMatch } from '../../services/scoring/marking';
 import { matchStore } from '../../services/scoring/phone';
@@ -22,9 +21,7 @@ test('a refused permission points to the phone’s settings, and a given one cle
 
   notificationCentre.granted = true;
   await press('Allow notifications');
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  await act(() => new Promise((settled) => setTimeout(settled)));
-  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
 });
 
 test('deletion takes only that account’s matches off the phone, once the server agrees', async () => {
