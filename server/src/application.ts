@@ -1,16 +1,20 @@
-import { pino, type Logger } from 'pino';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
 import { Server as SocketServer } from 'socket.io';
 import { areas } from './areas';
 import { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import { createContext, type Context } from './platform/context';
 import type { Database } from './platform/database';
-import { seedDemoOnce } from './platform/demo';
+import { claimDemo, seedDemoOnce } from './platform/demo';
+import { createLog } from './platform/log';
 import { mailSender } from './platform/mail';
 import { Signals } from './platform/signals';
 
 export interface Application {
   context: Context;
+  /** Present on PostgreSQL. */
+  pool: Pool | undefined;
   close(): Promise<void>;
 }
 
@@ -31,9 +35,10 @@ export async function openApplication(
   config: Config,
   overrides: Overrides = {},
 ): Promise<Application> {
-  const log = pino({ level: config.logLevel, redact: ['err.detail', 'err.params', 'err.where'] });
+  const log = createLog(config);
   const database = overrides.database ?? (await openDatabase(config, log));
-  const signals = new Signals(database.pool, log);
+  const { pool } = database;
+  const signals = new Signals(pool, log);
   const context = createContext({
     config,
     db: database.db,
@@ -43,15 +48,25 @@ export async function openApplication(
     signals,
     sendMail: mailSender(config),
   });
-  const close = (): Promise<void> => signals.close().then(() => database.close());
+  let closeRelay: (() => Promise<void>) | undefined;
+  const close = async (): Promise<void> => {
+    await Promise.all([signals.close(), closeRelay?.()]);
+    await database.close();
+  };
 
   try {
+    // Commands too, so that an import from the command line reaches the servers' viewers.
+    if (pool) {
+      const { relaySockets } = await import('./platform/socketRelay');
+      closeRelay = await relaySockets(context.io, pool, log);
+    }
     await signals.listen();
     for (const area of areas) await area.start?.(context);
     if (config.seedDemo) await seedDemoOnce(context, areas);
+    if (config.production) await claimDemo(context);
   } catch (error) {
     await close();
     throw error;
   }
-  return { context, close };
+  return { context, pool, close };
 }

@@ -5,6 +5,7 @@ import { areas } from './areas';
 import type { Config } from './platform/config';
 import { devClockArea } from './platform/devClock';
 import { createHttpServer } from './platform/http';
+import { limitSocketMessages } from './platform/rateLimits';
 import { acceptSockets } from './platform/realtime';
 
 export interface Server extends Application {
@@ -13,13 +14,14 @@ export interface Server extends Application {
 
 /** The application behind HTTP and Socket.IO, not yet listening. */
 export async function createServer(config: Config, overrides?: Overrides): Promise<Server> {
-  const { context, close } = await openApplication(config, overrides);
+  const { context, pool, close } = await openApplication(config, overrides);
   const served = config.production ? areas : [...areas, devClockArea(areas)];
   const http = await createHttpServer(context, served, identifySession);
   context.io.attach(http.server);
   acceptSockets(context, areas, identifySession);
+  if (config.rateLimit) limitSocketMessages(context.io);
   // Closing the transports, rather than disconnecting, makes clients reconnect by themselves.
   http.addHook('preClose', async () => void context.io.engine.close());
   await http.ready();
-  return { context, http, close: () => http.close().then(close) };
+  return { context, pool, http, close: () => http.close().then(close) };
 }

@@ -34,7 +34,7 @@ export async function openSession({ db }: Context, userId: string, token: string
     .onConflictDoUpdate({ target: sessions.tokenHash, set: session });
 }
 
-const sessionLookup = perServer(({ db }) =>
+const sessionLookup = perServer(({ db, config }) =>
   db
     .select({ id: users.id, role: users.role, email: users.email })
     .from(sessions)
@@ -44,6 +44,7 @@ const sessionLookup = perServer(({ db }) =>
         eq(sessions.tokenHash, sql.placeholder('tokenHash')),
         gt(sessions.expiresAt, sql`now()`),
         isNull(users.deletionRequestedAt),
+        config.production ? eq(users.sample, false) : undefined,
       ),
     )
     .prepare('session_lookup'),

@@ -1,11 +1,12 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { accountsApi } from '@squash/core/accounts/api';
+import { seedDemoOnce } from '../platform/demo';
+import { openMailbox } from '../testing/mailbox';
 import { sharedTestServer, startTestServer } from '../testing/testServer';
-import { openSession, standInToken } from './sessions';
-import { sessions, signInCodes } from './tables';
+import { accountsArea } from './area';
+import { sampleStaff, seedAccounts } from './demo';
+import { openSession, randomToken, standInToken } from './sessions';
+import { sessions, signInCodes, users } from './tables';
 
 describe('local mode', () => {
   const server = sharedTestServer();
@@ -41,40 +42,20 @@ describe('local mode', () => {
 });
 
 describe('production, with a real SMTP server', () => {
-  const inbox = new Map();
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    onRcptTo: ({ address }, _, done) =>
-      done(address.startsWith('bounce') ? new Error('No such user') : undefined),
-    async onData(stream, { envelope }, done) {
-      inbox.set(envelope.rcptTo[0].address, await text(stream));
-      done();
-    },
-  });
-  let server;
+  let mailbox, server;
 
   beforeAll(async () => {
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-    server = await startTestServer({
-      settings: {
-        NODE_ENV: 'production',
-        SMTP_URL,
-        MAIL_FROM: 'squash@test.example',
-        LOG_LEVEL: 'silent',
-      },
-    });
+    mailbox = await openMailbox();
+    server = await startTestServer({ settings: { ...mailbox.settings, LOG_LEVEL: 'silent' } });
   });
   afterAll(async () => {
     await server.close();
-    smtp.close();
+    mailbox.close();
   });
 
   const askForCode = async (email) => {
     await server.call(accountsApi.requestCode, { body: { email } });
-    return /Your code is (\d{6})/.exec(inbox.get(email))[1];
+    return mailbox.lastCodeFor(email);
   };
   const verify = (email, code) => server.attempt(accountsApi.verify, { body: { email, code } });
   const waitMinutes = (minutes) =>
@@ -117,6 +98,21 @@ describe('production, with a real SMTP server', () => {
 
   it('says so when the mail is not accepted', async () => {
     await expect(askForCode('bounce@test.example')).rejects.toThrow('The code could not be sent');
+  });
+
+  it('takes no demo later, and lets in no sample account left by an earlier one', async () => {
+    const { context } = server;
+    await seedDemoOnce(context, [accountsArea]);
+    expect(await context.db.$count(users, users.sample)).toBe(0);
+
+    await seedAccounts(context);
+    const token = randomToken();
+    await openSession(context, sampleStaff.id, token);
+    await expect(server.connect({ token })).rejects.toThrow('Your session has ended');
+    expect(await verify(sampleStaff.email, await askForCode(sampleStaff.email))).toEqual({
+      status: 403,
+      body: { message: 'Sample accounts work only in the demo.' },
+    });
   });
 
   it('has no stand-in token and no clock route', async () => {

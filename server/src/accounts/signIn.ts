@@ -31,6 +31,10 @@ export async function signIn(
         'This account is being deleted. The address is free again within 30 days.',
       );
     }
+    // A database that began as a demo still has them, and one of them is staff.
+    if (account.sample && context.config.production) {
+      throw new Refusal(403, 'Sample accounts work only in the demo.');
+    }
     const token = standIn ? standInToken(email) : randomToken();
     await openSession(context, account.id, token);
     return { token, user: await readOwnProfile(context, account.id) };

@@ -2,7 +2,6 @@ import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Area } from '../platform/area';
 import { DAY_MS, MINUTE_MS } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { withoutQueryValues } from '../platform/errorReply';
 import { inBatches } from '../platform/sql';
 import { rewriteDatabaseFiles } from './databaseFiles';
 import { deletionRequests } from './tables';
@@ -25,7 +24,7 @@ async function purgePerson(context: Context, areas: Area[], userId: string): Pro
   let complete = true;
   const noteFailure = (error: unknown): void => {
     complete = false;
-    context.log.error({ err: withoutQueryValues(error), userId }, 'purge failed');
+    context.log.error({ err: error, userId }, 'purge failed');
   };
   // Last area first: its rows point to those of earlier areas, and its purge may raise alerts.
   for (const area of [...areas].reverse()) {

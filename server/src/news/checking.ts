@@ -4,7 +4,6 @@ import { FEED_INTERVAL_MINUTES } from '@squash/core/news/api';
 import { isOlympicSquash } from '@squash/core/news/curation';
 import { MINUTE_MS } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { withoutQueryValues } from '../platform/errorReply';
 import { downloadFeed, FeedFault } from './download';
 import { parseFeed } from './parseFeed';
 import { isPublicAddress } from './publicAddress';
@@ -65,7 +64,7 @@ export async function checkDueFeeds(context: Context): Promise<void> {
     .returning();
   const checks = claimed.map((feed) =>
     checkFeed(context, feed).catch((error: unknown) =>
-      log.error({ err: withoutQueryValues(error), feedId: feed.id }, 'feed check failed'),
+      log.error({ err: error, feedId: feed.id }, 'feed check failed'),
     ),
   );
   await Promise.race([Promise.all(checks), pause(PATIENCE_MS, undefined, { ref: false })]);

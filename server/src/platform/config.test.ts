@@ -17,6 +17,9 @@ it.each([
   ['ADMIN_EMAILS', 'a@test.example,b'],
   ['PUBLIC_URL', 'ftp://squash.example'],
   ['NODE_ENV', 'prod'],
+  ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '2'],
+  ['TRUST_PROXY', 'loopback, 0.0.0.0/0'],
 ])('names a bad %s', (name, value) => {
   expect(() => readConfig({ [name]: value })).toThrow(`${name}:`);
 });

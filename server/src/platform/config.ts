@@ -7,6 +7,26 @@ const urlWith = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
+const PROXY_RULE =
+  'must list your proxies, as addresses, ranges such as 10.0.0.0/8, loopback or uniquelocal';
+const proxyAddress = z
+  .union(
+    [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+    PROXY_RULE,
+  )
+  // Trusting everyone would let any caller choose the address that it is limited by.
+  .refine((range) => !range.endsWith('/0'), PROXY_RULE);
+
+const commaSeparated = z
+  .string()
+  .default('')
+  .transform((list) =>
+    list
+      .split(',')
+      .map((entry) => entry.trim())
+      .filter((entry) => entry !== ''),
+  );
+
 const settings = z.object({
   NODE_ENV: z
     .enum(['development', 'test', 'production'], 'must be development, test or production')
@@ -24,14 +44,11 @@ const settings = z.object({
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: urlWith(/^postgres(ql)?$/, 'postgres://user@host/database'),
   SEED: z.enum(['demo', 'none'], 'must be demo or none').optional(),
-  ADMIN_EMAILS: z
-    .string()
-    .default('')
-    .transform((list) => list.split(',').filter((entry) => entry.trim() !== ''))
-    .pipe(z.array(emailAddress)),
+  ADMIN_EMAILS: commaSeparated.pipe(z.array(emailAddress)),
   SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   PUBLIC_URL: urlWith(/^https?$/, 'https://squash.example'),
+  TRUST_PROXY: commaSeparated.pipe(z.array(proxyAddress)),
   RATE_LIMIT: z.enum(['on', 'off'], 'must be on or off').default('on'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
@@ -52,6 +69,8 @@ export interface Config {
   mailFrom: string;
   /** Without a trailing slash. */
   publicUrl: string | undefined;
+  /** Only these may say, in X-Forwarded headers, whom they call for. */
+  trustedProxies: string[];
   rateLimit: boolean;
   logLevel: string;
   /** For settings that only one area knows; read them with `readSettings`. */
@@ -93,6 +112,7 @@ export function readConfig(environment: Environment): Config {
     smtpUrl: read.SMTP_URL,
     mailFrom: read.MAIL_FROM ?? 'Squash Social <no-reply@localhost>',
     publicUrl: read.PUBLIC_URL?.replace(/\/+$/, ''),
+    trustedProxies: read.TRUST_PROXY,
     rateLimit: read.RATE_LIMIT === 'on',
     logLevel: read.LOG_LEVEL ?? (production ? 'info' : 'warn'),
     environment,

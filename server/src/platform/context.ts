@@ -3,7 +3,6 @@ import type { Server as SocketServer } from 'socket.io';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Db } from './database';
-import { withoutQueryValues } from './errorReply';
 import type { SendMail } from './mail';
 import type { Signals } from './signals';
 
@@ -45,7 +44,7 @@ export function createContext(resources: Resources): Context {
     try {
       await effect();
     } catch (error) {
-      resources.log.error({ err: withoutQueryValues(error) }, 'effect after commit failed');
+      resources.log.error({ err: error }, 'effect after commit failed');
     }
   };
 

@@ -3,13 +3,17 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { Refusal } from './refusal';
 
-/** Drizzle's wrapper quotes the query's values, which may be personal. */
-export const withoutQueryValues = (error: unknown): unknown =>
-  error instanceof DrizzleQueryError ? error.cause : error;
-
 /** The SQLSTATE of a failed query, such as 23505 for a unique violation. */
 export const sqlState = (error: unknown): string | undefined =>
   error instanceof DrizzleQueryError ? (error.cause as { code?: string }).code : undefined;
+
+/** PostgreSQL is unreachable, stopping, starting or full. The driver's own errors have no code. */
+const OUTAGE_CODE = /^(08...|57P0.|53300|E[A-Z_]+)$/;
+const OUTAGE_MESSAGE = /^(Connection terminated|Client .* not queryable|timeout exceeded)/;
+
+const isOutage = (error: unknown): boolean =>
+  error instanceof DrizzleQueryError &&
+  (OUTAGE_CODE.test(sqlState(error) ?? '') || OUTAGE_MESSAGE.test(error.cause?.message ?? ''));
 
 const ZOD_WORDING = /^(Invalid|Too (big|small)|Unrecognized)/;
 
@@ -24,6 +28,9 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   if (sqlState(error)?.startsWith('22')) {
     return new Refusal(400, 'A value is out of range or has a character that cannot be stored');
   }
+  if (isOutage(error)) {
+    return new Refusal(503, 'The service is unavailable just now. Try again in a moment.');
+  }
   const { statusCode = 500 } = error;
   return statusCode < 500 ? new Refusal(statusCode, error.message) : undefined;
 }
@@ -34,7 +41,7 @@ export function replyToError(
   reply: FastifyReply,
 ): void {
   const refusal = asRefusal(error);
-  if (!refusal) request.log.error({ err: withoutQueryValues(error) }, 'request failed');
+  if (!refusal) request.log.error({ err: error }, 'request failed');
   void reply
     .code(refusal?.statusCode ?? 500)
     .type('application/json')

@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
@@ -15,15 +14,13 @@ import { endpoint } from '@squash/core/api/endpoint';
 import { DONE, done } from '@squash/core/api/fields';
 import type { Area, Identify } from './area';
 import type { Context } from './context';
+import { closeWhenDrained } from './draining';
 import { replyToError } from './errorReply';
+import { logRequests } from './log';
 import { mediaFolder } from './mediaFiles';
-import { Refusal } from './refusal';
+import { limitRequests, REQUESTS_PER_ADDRESS_MINUTE } from './rateLimits';
 import { routeRegistrar } from './route';
 import { serveWebApp } from './webApp';
-
-const REQUESTS_PER_ACCOUNT_MINUTE = 1200;
-/** Higher, because a whole club may browse signed out from one address. */
-const REQUESTS_PER_ADDRESS_MINUTE = 6000;
 
 const health = endpoint({
   method: 'GET',
@@ -33,27 +30,21 @@ const health = endpoint({
   reply: done,
 });
 
-async function limitRates(http: FastifyInstance): Promise<void> {
-  await http.register(rateLimit, {
-    timeWindow: '1 minute',
-    max: ({ caller }) => (caller ? REQUESTS_PER_ACCOUNT_MINUTE : REQUESTS_PER_ADDRESS_MINUTE),
-    keyGenerator: ({ caller, ip }) => caller?.id ?? ip,
-    errorResponseBuilder: (_, { after }) =>
-      new Refusal(429, `Too many requests. Try again in ${after}.`),
-  });
-}
-
 export async function createHttpServer(
   context: Context,
   areas: Area[],
   identify: Identify,
 ): Promise<FastifyInstance> {
+  const { trustedProxies } = context.config;
   const http = fastify({
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
     loggerInstance: context.log as FastifyBaseLogger,
     // Fastify's own request lines quote the URL, which can hold coordinates and secrets.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: replyToError,
   });
+  if (context.log.isLevelEnabled('info')) logRequests(http);
+  closeWhenDrained(http);
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(replyToError);
@@ -65,7 +56,6 @@ export async function createHttpServer(
 
   // Sessions are bearer tokens, never cookies, so another origin gains nothing by calling.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-  if (context.config.rateLimit) await limitRates(http);
   await http.register(compress, {
     threshold: 2048,
     encodings: ['gzip'],
@@ -81,14 +71,7 @@ export async function createHttpServer(
     transform: jsonSchemaTransform,
   });
 
-  const route = routeRegistrar(http, context, (token) => identify(context, token));
-  route(health, () => context.db.execute(sql`select 1`).then(() => DONE));
-  for (const area of areas) area.routes?.(route, context);
-
-  http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
-  for (const path of ['/', '/app']) {
-    http.get(path, { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
-  }
+  // Files come before the limit: a club installing the app on one Wi-Fi fetches thousands.
   await http.register(serveWebApp, { prefix: '/app/' });
   await http.register(staticFiles, {
     root: mediaFolder(context),
@@ -97,5 +80,18 @@ export async function createHttpServer(
     suppressWarning: true,
     maxAge: '1 day',
   });
+  if (context.config.rateLimit) await limitRequests(http);
+
+  const route = routeRegistrar(http, context, (token) => identify(context, token));
+  // Counted apart, so that a busy address cannot make a load balancer drop the server.
+  route(health, () => context.db.execute(sql`select 1`).then(() => DONE), {
+    rateLimit: { max: REQUESTS_PER_ADDRESS_MINUTE, timeWindow: '1 minute' },
+  });
+  for (const area of areas) area.routes?.(route, context);
+
+  http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
+  for (const path of ['/', '/app']) {
+    http.get(path, { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
+  }
   return http;
 }

@@ -58,7 +58,7 @@ function multipart({ file, fields }: Input<Endpoint>): FormData | undefined {
   return form;
 }
 
-function callerFor(transport: Transport, token?: string): ApiCaller {
+export function callerFor(transport: Transport, token?: string): ApiCaller {
   const attempt: ApiCaller['attempt'] = async (endpoint, given = {}) => {
     const input = given as Input<Endpoint>;
     const json = endpoint.body && JSON.stringify(input.body ?? {});

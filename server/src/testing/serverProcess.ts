@@ -10,10 +10,14 @@ import { overHttp, STAFF_EMAIL, testApi, type TestApi } from './apiClient';
 export interface RunningProcess {
   origin: string;
   child: ChildProcess;
+  /** The first megabyte that it has printed, to either stream. */
+  output(): string;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 export interface ServerProcess extends RunningProcess, TestApi {}
+
+const OUTPUT_KEPT = 1024 * 1024;
 
 export const CLI_SCRIPT = fileURLToPath(new URL('../cli.ts', import.meta.url));
 
@@ -21,9 +25,16 @@ export const CLI_SCRIPT = fileURLToPath(new URL('../cli.ts', import.meta.url));
 export async function startScript(script: string, settings: Environment): Promise<RunningProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', script], {
     env: { PATH: process.env.PATH, ...settings },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exited = once(child, 'exit');
+  let printed = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', (output: Buffer) => {
+      if (printed.length < OUTPUT_KEPT) printed += output.toString();
+    });
+  }
+  child.stderr.on('data', (output: Buffer) => process.stderr.write(output));
+  const exited = once(child, 'close');
   const origin = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (output: Buffer) => {
       const address = /http:\/\/127\.0\.0\.1:\d+/.exec(output.toString());
@@ -37,6 +48,7 @@ export async function startScript(script: string, settings: Environment): Promis
   return {
     origin,
     child,
+    output: () => printed,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;

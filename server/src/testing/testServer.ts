@@ -2,7 +2,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
-import { io, type Socket } from 'socket.io-client';
+import type { Socket } from 'socket.io-client';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { Clock } from '../platform/clock';
 import { readConfig, type Environment } from '../platform/config';
@@ -12,10 +12,12 @@ import { migrateEmbedded } from '../platform/embeddedDatabase';
 import { createServer, type Server } from '../server';
 import { STAFF_EMAIL, testApi, type TestApi } from './apiClient';
 import { scratchDatabase } from './scratchPostgres';
+import { connectSocket } from './sockets';
 
 export interface TestServer extends TestApi {
   context: Context;
   http: Server['http'];
+  pool: Server['pool'];
   /** Starts listening on loopback, if it is not yet, and gives the origin. */
   listen(): Promise<string>;
   /** A connected socket, signed in if a user is given. It closes with the server. */
@@ -78,17 +80,16 @@ export async function startTestServer({
     get context() {
       return server.context;
     },
+    get pool() {
+      return server.pool;
+    },
     get http() {
       return server.http;
     },
     listen: () => (origin ??= server.http.listen({ host: '127.0.0.1', port: 0 })),
     async connect(user) {
-      const options = { auth: { token: user?.token }, transports: ['websocket'], forceNew: true };
-      const socket = io(await testServer.listen(), options);
+      const socket = await connectSocket(await testServer.listen(), user);
       sockets.push(socket);
-      await new Promise<void>((resolve, reject) =>
-        socket.once('connect', resolve).once('connect_error', reject),
-      );
       return socket;
     },
     async restart() {

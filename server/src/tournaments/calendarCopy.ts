@@ -42,5 +42,5 @@ export async function followCalendar(context: Context): Promise<void> {
   await refreshCalendar(context);
 }
 
-export const announceCalendarChange = (context: Context): void =>
-  context.afterCommit(() => context.signals.publish(CALENDAR_CHANGED));
+export const announceCalendarChange = (context: Context): Promise<void> =>
+  context.signals.announce(context, CALENDAR_CHANGED);

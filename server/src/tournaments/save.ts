@@ -90,7 +90,7 @@ export const saveTournaments = (
     );
     await writeRows(context, [...written.values()]);
     await followUpEdits(context, edits);
-    if (written.size > 0) announceCalendarChange(context);
+    if (written.size > 0) await announceCalendarChange(context);
     return ids;
   });
 
@@ -103,6 +103,6 @@ export const markDrawOut = (context: Context, id: string, drawOut = true): Promi
       .update(tournaments)
       .set({ drawOut, revision: await nextRevision(context), updatedAt: context.clock.now() })
       .where(eq(tournaments.id, id));
-    announceCalendarChange(context);
+    await announceCalendarChange(context);
     return true;
   });

@@ -26,5 +26,5 @@ export function directoryOf(context: Context): Promise<VenueDirectory> {
   return copy.reading;
 }
 
-export const announceVenueChange = (context: Context): void =>
-  context.afterCommit(() => context.signals.publish(VENUES_CHANGED));
+export const announceVenueChange = (context: Context): Promise<void> =>
+  context.signals.announce(context, VENUES_CHANGED);

@@ -29,7 +29,7 @@ export async function saveVenues(context: Context, records: VenueRecord[]): Prom
       .values(batch.map((venue) => ({ ...venue, cityKey: venue.city && cityKey(venue.city) })))
       .onConflictDoUpdate({ target: clubs.id, set: REPLACED });
   }
-  if (records.length > 0) announceVenueChange(context);
+  if (records.length > 0) await announceVenueChange(context);
 }
 
 export async function readVenue({ db }: Context, id: string): Promise<ClubRow> {
