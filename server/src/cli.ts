@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { StartupError } from './platform/config';
 
 interface Command {
@@ -18,6 +19,20 @@ const commands = new Map<string, Command>([
     {
       summary: 'Preview or import a calendar or other spreadsheet (see import --help)',
       load: () => import('./commands/import'),
+    },
+  ],
+  [
+    'backup',
+    {
+      summary: 'Write the database and the media to one file',
+      load: () => import('./commands/backup'),
+    },
+  ],
+  [
+    'restore',
+    {
+      summary: 'Read such a file into the embedded database or PostgreSQL',
+      load: () => import('./commands/restore'),
     },
   ],
 ]);

@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { parseArgs } from 'node:util';
 import { importOptions, type ImportOptions, type ImportReport } from '@squash/core/imports/api';
 import { IMPORT_KINDS, importKind, type ImportKind } from '@squash/core/imports/kinds';
 import { MAX_IMPORT_BYTES } from '@squash/core/imports/limits';
@@ -9,6 +8,7 @@ import { openApplication } from '../application';
 import { runImport } from '../imports/runImport';
 import { StartupError, readConfig } from '../platform/config';
 import { Refusal } from '../platform/refusal';
+import { misuse, readArguments } from './arguments';
 
 const USAGE = `Usage: squash-social import [KIND] FILE [options]
   KIND               ${IMPORT_KINDS.join(', ')} (calendar if left out)
@@ -36,29 +36,17 @@ interface Request {
   json: boolean;
 }
 
-const misuse = (cause: string): StartupError => new StartupError(`${cause}\n${USAGE}`);
-
-function readFlags(
-  args: string[],
-): ReturnType<typeof parseArgs<{ options: typeof FLAGS; allowPositionals: true }>> {
-  try {
-    return parseArgs({ args, options: FLAGS, allowPositionals: true });
-  } catch (error) {
-    throw misuse((error as Error).message);
-  }
-}
-
 function readRequest(args: string[]): Request {
-  const { values, positionals } = readFlags(args);
+  const { values, positionals } = readArguments(args, FLAGS, USAGE);
   const [file, kindName = 'calendar', ...extra] = positionals.toReversed();
-  if (file === undefined || extra.length > 0) throw misuse('Name one file to import.');
+  if (file === undefined || extra.length > 0) throw misuse('Name one file to import.', USAGE);
   const kind = importKind.safeParse(kindName);
-  if (!kind.success) throw misuse(`There is no kind of import called "${kindName}".`);
+  if (!kind.success) throw misuse(`There is no kind of import called "${kindName}".`, USAGE);
   const { tournament: tournamentId, json, ...given } = values;
   const options = importOptions.safeParse({ ...given, tournamentId });
   if (!options.success) {
     const [issue] = options.error.issues;
-    throw misuse(`${issue?.path.join('.')}: ${issue?.message}`);
+    throw misuse(`${issue?.path.join('.')}: ${issue?.message}`, USAGE);
   }
   return { kind: kind.data, file, options: options.data, json };
 }

@@ -18,7 +18,7 @@ export async function takeTurn({ db }: Context, name: string): Promise<void> {
 }
 
 /** The rows of a raw query, which both drivers return under `rows`. */
-export async function rowsOf<Row>({ db }: Context, query: SQL): Promise<Row[]> {
+export async function rowsOf<Row>({ db }: Pick<Context, 'db'>, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
