@@ -9,6 +9,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       { extends: true, test: { name: 'core', include: ['core/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'scripts', include: ['scripts/*.test.ts'] } },
       {
         extends: true,
         test: {

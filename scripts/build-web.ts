@@ -16,6 +16,7 @@ const STAMP = '.sources';
 const SOURCE_FOLDERS = ['app/src', 'app/assets', 'app/public', 'core/src'];
 const SOURCE_FILES = [
   'app/index.ts',
+  'app/app.json',
   'app/app.config.ts',
   'app/babel.config.js',
   'app/metro.config.js',

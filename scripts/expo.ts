@@ -6,14 +6,16 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP = fileURLToPath(new URL('../app', import.meta.url));
 
-const cli = createRequire(`${APP}/`).resolve('expo/bin/cli');
+export const EXPO_CLI = createRequire(`${APP}/`).resolve('expo/bin/cli');
+/** No account, and no calls to Expo. */
+export const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-/** Starts Expo's command line in the app's folder, with no account and no calls to Expo. */
+/** Starts Expo's command line in the app's folder. */
 export const startExpo = (args: string[], settings: NodeJS.ProcessEnv = {}): ChildProcess =>
-  spawn(process.execPath, [cli, ...args], {
+  spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: APP,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
+    env: { ...process.env, ...OFFLINE, ...settings },
   });
 
 export async function runExpo(args: string[], settings?: NodeJS.ProcessEnv): Promise<void> {

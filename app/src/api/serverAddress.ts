@@ -1,2 +1,2 @@
 /** A phone build is told where its server is. */
-export const serverAddress: string = process.env.EXPO_PUBLIC_API_URL ?? '';
+export const serverAddress: string = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
