@@ -55,6 +55,19 @@ export default defineConfig([
       'react-hooks/rules-of-hooks': 'off',
     },
   },
+  {
+    files: ['server/src/**'],
+    ignores: [...tests, 'server/src/testing/**', '**/test*.ts', 'server/src/platform/paths.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[object.meta.name="import"][property.name!="resolve"]',
+          message: 'The installed server is a bundle. Find its files with platform/paths.',
+        },
+      ],
+    },
+  },
   forbidImports(
     ['core/src/**'],
     [

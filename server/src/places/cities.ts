@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { City, CityQuery } from '@squash/core/places/api';
 import { cityKey, citySearch } from '@squash/core/places/cityKey';
+import { inPackage } from '../platform/paths';
 import { isRegion, isStateSomewhere } from './regions';
 
 export type { City };
@@ -26,7 +27,7 @@ interface Gazetteer {
 
 function readGazetteer(): Gazetteer {
   const read: Gazetteer = { towns: [], byKey: new Map(), mainZones: new Map() };
-  const text = readFileSync(new URL('../../data/cities.tsv', import.meta.url), 'utf8');
+  const text = readFileSync(inPackage('server/data/cities.tsv'), 'utf8');
   for (const line of text.split('\n')) {
     const [name = '', countryCode = '', zone = '', lat, lng, thousands] = line.split('\t');
     const town: Town = {

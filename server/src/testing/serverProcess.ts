@@ -21,9 +21,13 @@ const OUTPUT_KEPT = 1024 * 1024;
 
 export const CLI_SCRIPT = fileURLToPath(new URL('../cli.ts', import.meta.url));
 
-/** Runs a TypeScript server script, and waits until it prints its loopback address. */
-export async function startScript(script: string, settings: Environment): Promise<RunningProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', script], {
+/** Runs a server, and waits until it prints its loopback address. */
+export async function startCommand(
+  command: string,
+  args: string[],
+  settings: Environment,
+): Promise<RunningProcess> {
+  const child = spawn(command, args, {
     env: { PATH: process.env.PATH, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -42,7 +46,7 @@ export async function startScript(script: string, settings: Environment): Promis
       else if (/"level":[56]0/.test(output.toString())) process.stderr.write(output);
     });
     void exited.then(([code]) =>
-      reject(new Error(`${script} ended with ${code} before it served`)),
+      reject(new Error(`${args.at(-1) ?? command} ended with ${code} before it served`)),
     );
   });
   return {
@@ -55,6 +59,9 @@ export async function startScript(script: string, settings: Environment): Promis
     },
   };
 }
+
+export const startScript = (script: string, settings: Environment): Promise<RunningProcess> =>
+  startCommand(process.execPath, ['--import', 'tsx', script], settings);
 
 /** The real server on a free port. Unless DATA_DIR is given, its data goes when it stops. */
 export async function startServerProcess(settings: Environment = {}): Promise<ServerProcess> {
