@@ -1,5 +1,6 @@
 // Installs the package outside the checkout, from `npm pack` and from a git URL (so the last commit),
-// and uses every command of each install.
+// and uses every command of each install. One is global and one is a project's dependency;
+// `--swap` tries them the other way round.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
@@ -12,6 +13,7 @@ import { ROOT } from './expo';
 const BUILD_TOOLS = /(^|\/)node_modules\/(expo|react-native|typescript|tsx|esbuild|drizzle-kit)$/;
 const CALENDAR = 'Name,City,Dates\nBanyan Open,Poona,5-8 Feb 2099\n';
 
+const swap = process.argv.includes('--swap');
 const scratch = mkdtempSync(join(tmpdir(), 'squash-package-'));
 
 function run(cwd: string, command: string, args: string[], settings?: NodeJS.ProcessEnv): string {
@@ -74,8 +76,8 @@ async function installAndCheck(source: string, { global }: { global: boolean }):
 
 try {
   const tarball = run(ROOT, 'npm', ['pack', '--silent', '--pack-destination', scratch]).trim();
-  await installAndCheck(join(scratch, tarball), { global: true });
-  await installAndCheck(`git+${pathToFileURL(ROOT).href}`, { global: false });
+  await installAndCheck(join(scratch, tarball), { global: !swap });
+  await installAndCheck(`git+${pathToFileURL(ROOT).href}`, { global: swap });
 } finally {
   rmSync(scratch, { recursive: true, force: true });
 }

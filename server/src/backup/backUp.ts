@@ -4,12 +4,13 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { StartupError } from '../platform/config';
 import type { Db } from '../platform/database';
+import { mediaFolder } from '../platform/mediaFiles';
 import { rowsOf } from '../platform/sql';
 import { writeArchive, type Entry } from './archive';
 import { listSequences, listTables, type Table } from './catalogue';
 import { FORMAT, MANIFEST_PATH, MEDIA_PATH, partPath, type Manifest } from './manifest';
 import { listMigrationsRun } from './migrations';
-import { fileNamesIn, mediaFolderOf, reasonOf, withDatabase, type Storage } from './storage';
+import { fileNamesIn, reasonOf, withDatabase, type Storage } from './storage';
 
 const ROWS_PER_PART = 2000;
 
@@ -54,7 +55,7 @@ async function* mediaEntries(folder: string, manifest: Manifest): AsyncGenerator
 /** Fills in the manifest on the way, and ends with it. */
 async function* entries(db: Db, storage: Storage, manifest: Manifest): AsyncGenerator<Entry> {
   for (const table of await listTables(db)) yield* tableEntries(db, table, manifest);
-  yield* mediaEntries(mediaFolderOf(storage), manifest);
+  yield* mediaEntries(mediaFolder({ config: storage }), manifest);
   yield { path: MANIFEST_PATH, content: Buffer.from(JSON.stringify(manifest, null, 2)) };
 }
 

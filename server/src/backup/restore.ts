@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { readMigrationFiles, type MigrationMeta } from 'drizzle-orm/migrator';
 import { StartupError } from '../platform/config';
 import type { Db } from '../platform/database';
+import { mediaFolder } from '../platform/mediaFiles';
 import { MIGRATIONS_FOLDER } from '../platform/paths';
 import { rowsOf } from '../platform/sql';
 import { tooNew, unpackArchive } from './archive';
@@ -11,7 +12,7 @@ import { dropEverything, holdsRows } from './catalogue';
 import { loadTables } from './loadTables';
 import { MEDIA_PATH, type Manifest } from './manifest';
 import { forgetMigrations, runMigrations } from './migrations';
-import { fileNamesIn, mediaFolderOf, reasonOf, withDatabase, type Storage } from './storage';
+import { fileNamesIn, reasonOf, withDatabase, type Storage } from './storage';
 
 export interface RestoreOptions {
   /** Allows the records and media that are there now to be discarded. */
@@ -75,7 +76,7 @@ async function restoreUnpacked(
   manifest: Manifest,
   { replace, migrations }: Required<RestoreOptions>,
 ): Promise<void> {
-  const [unpackedMedia, media] = [join(folder, MEDIA_PATH), mediaFolderOf(storage)];
+  const [unpackedMedia, media] = [join(folder, MEDIA_PATH), mediaFolder({ config: storage })];
   const wanted = await fileNamesIn(unpackedMedia);
 
   await withDatabase(storage, async (db) => {

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { readConfig, StartupError, type Config, type Environment } from '../platform/config';
@@ -12,8 +11,6 @@ export type Storage = Pick<Config, 'dataDir' | 'databaseUrl'>;
 /** Reads these two settings alone, so that a backup job needs no mail password. */
 export const readStorage = ({ DATA_DIR, DATABASE_URL }: Environment): Storage =>
   readConfig({ DATA_DIR, DATABASE_URL });
-
-export const mediaFolderOf = ({ dataDir }: Storage): string => join(dataDir, 'media');
 
 export async function fileNamesIn(folder: string): Promise<string[]> {
   const entries = existsSync(folder) ? await readdir(folder, { withFileTypes: true }) : [];

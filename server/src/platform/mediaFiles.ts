@@ -3,7 +3,8 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { Context } from './context';
 
-export const mediaFolder = ({ config }: Context): string => join(config.dataDir, 'media');
+export const mediaFolder = ({ config }: { config: { dataDir: string } }): string =>
+  join(config.dataDir, 'media');
 
 /** Stores a file under a name that cannot be guessed, and returns the path it is served at. */
 export async function storeMediaFile(
