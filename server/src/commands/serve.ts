@@ -9,6 +9,15 @@ import { createServer, type Server } from '../server';
 const STOP_WITHIN_MS = 20_000;
 const EXIT_WITHIN_MS = 1000;
 
+/** Listens and runs the jobs. Returns the way to stop the jobs. */
+async function start({ context, http, pool }: Server): Promise<() => Promise<void>> {
+  const { host, port } = context.config;
+  await http.listen({ port, host }).catch(({ message }: Error) => {
+    throw new StartupError(`PORT or HOST: cannot listen on ${host}:${port} (${message})`);
+  });
+  return scheduleJobs(context, areas, pool);
+}
+
 async function stop(
   { context: { log }, http, close }: Server,
   stopJobs: () => Promise<void>,
@@ -37,16 +46,10 @@ export async function run(): Promise<void> {
     log.fatal({ err }, 'crashed');
     process.exit(1);
   });
-  try {
-    await server.http.listen({ port: config.port, host: config.host });
-  } catch (error) {
+  const stopJobs = await start(server).catch(async (error: unknown) => {
     await server.close();
-    const reason = (error as Error).message;
-    throw new StartupError(
-      `PORT or HOST: cannot listen on ${config.host}:${config.port} (${reason})`,
-    );
-  }
-  const stopJobs = await scheduleJobs(server.context, areas, server.pool);
+    throw error;
+  });
 
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -6,6 +6,7 @@ import type { Logger } from 'pino';
 import { StartupError } from './config';
 import { DRIZZLE_OPTIONS, type Database, type Db } from './database';
 import { MIGRATIONS_FOLDER } from './paths';
+import { watchForSilence } from './silenceWatch';
 
 // Counts are numbers on the embedded database; make them the same here.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -45,22 +46,31 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
 }
 
 export async function openPostgresDatabase(url: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({
+  const options = {
     connectionString: url,
-    max: 20,
     connectionTimeoutMillis: 5000,
-    // A connection that only listens would otherwise never learn that its peer has gone.
+    options: '-c timezone=UTC',
+  };
+  const watch = watchForSilence(options, log);
+  const pool = new pg.Pool({
+    ...options,
+    max: 20,
+    stream: watch.stream,
+    // A firewall drops a connection that only listens, unless it is kept alive.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    options: '-c timezone=UTC',
   });
+  const close = (): Promise<void> => pool.end().finally(watch.close);
   // A dropped connection fails its own query; unheard, its error event would end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log.warn({ reason: error.message }, 'database connection lost'));
   await setUpAlone(pool, (client) =>
     migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER }),
-  );
+  ).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
   const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
   db.transaction = transactionsOn(pool);
-  return { db, pool, close: () => pool.end() };
+  return { db, pool, close };
 }
