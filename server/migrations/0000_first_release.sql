@@ -625,6 +625,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_country_code_city_key_rating_id_index" ON "users" USING btree ("country_code","city_key","rating","id");--> statement-breakpoint
 CREATE INDEX "users_name_id_index" ON "users" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "words_of_names" ON "users" USING gin (array_to_tsvector(array_remove(string_to_array(translate(lower("name"), '.-()', '    '), ' '), '')));--> statement-breakpoint
+CREATE INDEX "coaches" ON "users" USING btree ("name","id") WHERE "users"."is_coach";--> statement-breakpoint
+CREATE INDEX "sample_accounts" ON "users" USING btree ("id") WHERE "users"."sample";--> statement-breakpoint
 CREATE INDEX "users_federation_id_index" ON "users" USING btree ("federation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_verified_account_per_federation_id" ON "users" USING btree ("federation_id") WHERE "users"."federation_verified";--> statement-breakpoint
 CREATE INDEX "users_lat_lng_index" ON "users" USING btree ("lat","lng");--> statement-breakpoint
@@ -638,6 +641,7 @@ CREATE INDEX "draw_matches_match_id_index" ON "draw_matches" USING btree ("match
 CREATE INDEX "draw_entries_player_id_index" ON "draw_entries" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "draw_entries_user_id_index" ON "draw_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tournament_referees_user_id_index" ON "tournament_referees" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "federation_players_name_key_id_index" ON "federation_players" USING btree ("name_key","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_player_per_name_without_id" ON "federation_players" USING btree ("name_key") WHERE "federation_players"."federation_id" is null;--> statement-breakpoint
 CREATE INDEX "federation_ranks_month_category_rank_index" ON "federation_ranks" USING btree ("month","category","rank");--> statement-breakpoint
 CREATE INDEX "federation_titles_player_id_index" ON "federation_titles" USING btree ("player_id");--> statement-breakpoint

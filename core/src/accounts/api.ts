@@ -70,7 +70,7 @@ export const accountsApi = {
   searchPlayers: endpoint({
     method: 'GET',
     path: '/players',
-    summary: 'Find players by name',
+    summary: 'Find players by the start of each word of their name',
     access: 'user',
     query: pageQuery.extend({ q: optionalText('Search', 80).default('') }),
     reply: pageOf(playerSummary.extend({ city: z.string() })),

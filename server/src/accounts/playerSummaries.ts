@@ -1,10 +1,9 @@
-import { and, inArray } from 'drizzle-orm';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PlayerSummary } from '@squash/core/accounts/profile';
 import type { Page, PageQuery } from '@squash/core/api/paging';
 import type { Context } from '../platform/context';
 import { keyset } from '../platform/keyset';
-import { contains } from '../platform/sql';
-import { users, type UserRow } from './tables';
+import { users, wordsOfName, type UserRow } from './tables';
 import { visibleTo } from './visibility';
 
 export const FORMER_PLAYER = 'Former player';
@@ -44,17 +43,23 @@ export async function loadPlayers(
   return (id) => players.get(id) ?? formerPlayer(id);
 }
 
+/** Each word that was typed begins a word of the name. */
+function namedLike(search: string): SQL | undefined {
+  const words = search.match(/[^\s.()-]+/g);
+  const starts = words?.map((word) => `'${word.replace(/['\\]/g, '$&$&')}':*`).join(' & ');
+  return starts ? sql`${wordsOfName(users.name)} @@ lower(${starts})::tsquery` : undefined;
+}
+
 export async function searchPlayers(
   { db }: Context,
   viewerId: string,
   query: PageQuery & { q: string },
 ): Promise<Page<PlayerSummary & { city: string }>> {
   const paging = keyset(query, 'asc', [users.name, users.id]);
-  const words = query.q.split(/\s+/).map((word) => contains(users.name, word));
   const rows = await db
     .select({ ...summaryColumns, city: users.city, cursor: paging.cursor })
     .from(users)
-    .where(and(...words, visibleTo(viewerId), paging.after))
+    .where(and(namedLike(query.q), visibleTo(viewerId), paging.after))
     .orderBy(...paging.order)
     .limit(paging.limit);
   return paging.page(rows, (row) => ({ ...toPlayerSummary(row), city: row.city }));

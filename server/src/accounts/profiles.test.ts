@@ -82,6 +82,19 @@ it('refuses a file that is not a photo, or is too large', async () => {
   expect((await upload(new Uint8Array(21 * 1024 * 1024))).body.message).toMatch(/20 MB/);
 });
 
+it('finds a player by the start of each word, whatever else is typed', async () => {
+  const viewer = await server.newPlayer('Searcher');
+  for (const name of ["K.Zubin D'Mello-Wren", 'ज़ोया वाघ', 'Élodie Zubair'])
+    await server.newPlayer(name);
+  const found = async (q: string) =>
+    (await viewer.call(accountsApi.searchPlayers, { query: { q } })).items.map(({ name }) => name);
+  for (const q of ['wren ZUB', "d'mel", 'K. Zubin', "K.Zubin D'Mello-Wren"])
+    expect(await found(q)).toEqual(["K.Zubin D'Mello-Wren"]);
+  expect(await found('वाघ')).toEqual(['ज़ोया वाघ']);
+  expect(await found('Élo')).toEqual(['Élodie Zubair']);
+  for (const q of ["'", '\\', 'zub | !x', ':*', 'ubin']) expect(await found(q)).toEqual([]);
+});
+
 it('pages through a search that leaves out hidden and blocking players', async () => {
   const viewer = await server.newPlayer('Viewer');
   for (const name of ['Quill A', 'Quill B', 'Quill C']) await server.newPlayer(name);

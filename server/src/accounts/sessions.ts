@@ -3,6 +3,7 @@ import { and, eq, gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { DAY_MS } from '../platform/clock';
 import { perServer, type Caller, type Context } from '../platform/context';
 import { disconnectRoom, sessionRoom, userRoom } from '../platform/realtime';
+import { sharedLookup } from '../platform/sharedReads';
 import { sessions, users, type UserRow } from './tables';
 
 const SESSION_DAYS = 365;
@@ -34,26 +35,30 @@ export async function openSession({ db }: Context, userId: string, token: string
     .onConflictDoUpdate({ target: sessions.tokenHash, set: session });
 }
 
-const sessionLookup = perServer(({ db, config }) =>
-  db
-    .select({ id: users.id, role: users.role, email: users.email })
+const sessionLookup = perServer(({ db, config }) => {
+  const query = db
+    .select({ tokenHash: sessions.tokenHash, id: users.id, role: users.role, email: users.email })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
         gt(sessions.expiresAt, sql`now()`),
         isNull(users.deletionRequestedAt),
         config.production ? eq(users.sample, false) : undefined,
       ),
     )
-    .prepare('session_lookup'),
-);
+    .prepare('session_lookup');
+  return sharedLookup(async (tokenHashes) => {
+    const rows = await query.execute({ tokenHashes });
+    return new Map(rows.map((row) => [row.tokenHash, row]));
+  });
+});
 
 export async function identifySession(context: Context, token: string): Promise<Caller | null> {
   if (context.config.production && token.startsWith(STAND_IN_PREFIX)) return null;
   const tokenHash = sha256(token);
-  const [user] = await sessionLookup(context).execute({ tokenHash });
+  const user = await sessionLookup(context)(tokenHash);
   return user ? { id: user.id, staff: isStaff(context, user), sessionId: tokenHash } : null;
 }
 

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -16,6 +16,10 @@ import { SKILL_LEVELS, STARTING_RATING } from '@squash/core/accounts/profile';
 import type { AlertKind } from '@squash/core/alerts/api';
 import type { Category } from '@squash/core/categories/categories';
 import { idColumn, instantColumn } from '../platform/columns';
+
+/** A name's words in lower case, for searches. Full stops and hyphens part words, as spaces do. */
+export const wordsOfName = (name: SQLWrapper): SQL =>
+  sql`array_to_tsvector(array_remove(string_to_array(translate(lower(${name}), '.-()', '    '), ' '), ''))`;
 
 export const users = pgTable(
   'users',
@@ -56,6 +60,13 @@ export const users = pgTable(
   (user) => [
     index().on(user.countryCode, user.cityKey, user.rating, user.id),
     index().on(user.name, user.id),
+    index('words_of_names').using('gin', wordsOfName(user.name)),
+    index('coaches')
+      .on(user.name, user.id)
+      .where(sql`${user.isCoach}`),
+    index('sample_accounts')
+      .on(user.id)
+      .where(sql`${user.sample}`),
     index().on(user.federationId),
     uniqueIndex('one_verified_account_per_federation_id')
       .on(user.federationId)

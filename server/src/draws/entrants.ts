@@ -1,10 +1,11 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { DrawEntry } from '@squash/core/draws/drawMatch';
 import { FORMER_PLAYER } from '../accounts/playerSummaries';
 import { users } from '../accounts/tables';
 import { federationPlayers } from '../federation/tables';
-import type { Context } from '../platform/context';
-import { inBatches } from '../platform/sql';
+import { perServer, type Context } from '../platform/context';
+import { sharedLookup } from '../platform/sharedReads';
+import { amongIds } from '../platform/sql';
 import { drawMatches, entries, type DrawMatchRow } from './tables';
 
 export interface Entrant extends DrawEntry {
@@ -74,12 +75,8 @@ export async function entrantsOf(
   const ids = new Set(
     rows.flatMap((row) => [row.entryAId, row.entryBId]).filter((id) => id !== null),
   );
-  const entrants = new Map<string | null, Entrant>();
-  for (const batch of inBatches([...ids])) {
-    for (const entrant of await selectEntrants(context, inArray(entries.id, batch))) {
-      entrants.set(entrant.id, entrant);
-    }
-  }
+  const found = ids.size > 0 ? await selectEntrants(context, amongIds(entries.id, [...ids])) : [];
+  const entrants = new Map<string | null, Entrant>(found.map((entrant) => [entrant.id, entrant]));
   return (entryId) => entrants.get(entryId) ?? null;
 }
 
@@ -88,6 +85,29 @@ export const enteredAs = (userId: string): SQL =>
   sql`(${entries.userId} = ${userId} or ${entries.playerId} = (select claimed.id
     from ${federationPlayers} claimed join ${users} claimant on claimant.federation_id = claimed.federation_id
     where claimant.id = ${userId}))`;
+
+const entrantLookup = perServer(({ db }) => {
+  const query = db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        sql`${users.id} = any(${sql.placeholder('userIds')})`,
+        or(
+          isNotNull(users.federationId),
+          sql`exists (select 1 from ${entries} where ${entries.userId} = ${users.id} offset 0)`,
+        ),
+      ),
+    )
+    .prepare('possible_entrants');
+  return sharedLookup(
+    async (userIds) => new Map((await query.execute({ userIds })).map(({ id }) => [id, true])),
+  );
+});
+
+/** False for most viewers, and far cheaper to ask than their matches. Not for a transaction. */
+export const mayHaveEntries = async (context: Context, userId: string): Promise<boolean> =>
+  (await entrantLookup(context)(userId)) ?? false;
 
 /** A condition on `entries`: it has a line in its category's draw. */
 export const inADraw = sql`exists (select 1 from ${drawMatches}

@@ -1,12 +1,7 @@
 import { and, count, eq, isNull, max, min, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Page, PageQuery } from '@squash/core/api/paging';
-import { CATEGORIES, sortCategories, type Category } from '@squash/core/categories/categories';
-import type {
-  DrawMatchDetail,
-  OrderOfPlayQuery,
-  PlayOverview,
-  PlaySession,
-} from '@squash/core/draws/api';
+import { CATEGORIES, type Category } from '@squash/core/categories/categories';
+import type { DrawMatchDetail, OrderOfPlayQuery, PlaySession } from '@squash/core/draws/api';
 import { roundName } from '@squash/core/draws/bracket';
 import { MAX_DRAW_SIZE, type DrawEntry, type DrawMatch } from '@squash/core/draws/drawMatch';
 import { users } from '../accounts/tables';
@@ -16,9 +11,8 @@ import { keyset } from '../platform/keyset';
 import { found } from '../platform/refusal';
 import { contains, only } from '../platform/sql';
 import { readTournament } from '../tournaments/lookup';
-import { localDay } from '../tournaments/moments';
 import { mayMarkIn, organises, zoneOf } from './access';
-import { enteredAs, entrantName, selectEntrants } from './entrants';
+import { entrantName, selectEntrants } from './entrants';
 import { fixtureOf } from './fixture';
 import { presentMatches } from './presentation';
 import { laterMatches } from './settle';
@@ -29,47 +23,18 @@ type CategoryQuery = PageQuery & { category?: Category };
 
 const { day, time, court, round, rounds, slot, category, status } = drawMatches;
 
-const matchesToPlay = (tournamentId: string): SQL | undefined =>
+export const matchesToPlay = (tournamentId: string): SQL | undefined =>
   and(
     eq(drawMatches.tournamentId, tournamentId),
     sql`${drawMatches.ending} is distinct from 'bye'`,
   );
 
-export async function playOverview(
+export async function wholeDraw(
   context: Context,
-  user: Caller,
-  id: string,
-): Promise<PlayOverview> {
-  const { db, clock } = context;
-  const tournament = await readTournament(context, id);
-  const ofTournament = eq(entries.tournamentId, id);
-  const entered = await db
-    .select({ category: entries.category, players: count() })
-    .from(entries)
-    .where(and(ofTournament, eq(entries.status, 'entered')))
-    .groupBy(entries.category);
-  const played = await db
-    .selectDistinct({ category, day })
-    .from(drawMatches)
-    .where(matchesToPlay(id))
-    .orderBy(day);
-  const categories = [
-    ...tournament.categories,
-    ...[...entered, ...played].map((row) => row.category),
-  ];
-  return {
-    today: localDay(clock.now(), zoneOf(tournament)),
-    timeZone: zoneOf(tournament),
-    categories: sortCategories(categories).map((category) => ({
-      category,
-      entries: entered.find((row) => row.category === category)?.players ?? 0,
-      drawn: played.some((row) => row.category === category),
-    })),
-    days: [...new Set(played.flatMap((row) => row.day ?? []))],
-    unscheduled: played.some((row) => row.day === null),
-    own: await selectEntrants(context, and(ofTournament, enteredAs(user.id))),
-    organises: organises(user, tournament),
-  };
+  draw: { tournamentId: string; category: Category },
+): Promise<{ items: DrawMatch[] }> {
+  await readTournament(context, draw.tournamentId);
+  return { items: await presentMatches(context, await readSheet(context, draw)) };
 }
 
 export async function playSchedule(context: Context, id: string): Promise<PlaySession[]> {

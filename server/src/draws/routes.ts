@@ -4,14 +4,15 @@ import { drawsApi } from '@squash/core/draws/api';
 import { localApi } from '@squash/core/draws/localApi';
 import { organiserApi } from '@squash/core/draws/organiserApi';
 import type { RegisterRoute } from '../platform/route';
-import { readTournament } from '../tournaments/lookup';
+import { sharedReply } from '../platform/sharedReads';
+import { mayHaveEntries } from './entrants';
 import {
   listEntries,
   listResults,
   matchDetail,
   orderOfPlay,
-  playOverview,
   playSchedule,
+  wholeDraw,
 } from './listings';
 import {
   answerInvitation,
@@ -33,8 +34,7 @@ import {
   seedEntry,
   type DrawRef,
 } from './organising';
-import { presentMatches } from './presentation';
-import { readSheet } from './sheet';
+import { playOverview } from './overview';
 
 const done = (work: Promise<void>): Promise<typeof DONE> => work.then(() => DONE);
 const drawOf = ({ id, category }: { id: string; category: Category }): DrawRef => ({
@@ -44,23 +44,25 @@ const drawOf = ({ id, category }: { id: string; category: Category }): DrawRef =
 
 function viewerRoutes(route: RegisterRoute): void {
   route(drawsApi.overview, ({ context, user, params }) => playOverview(context, user, params.id));
-  route(drawsApi.draw, async ({ context, params }) => {
-    await readTournament(context, params.id);
-    return { items: await presentMatches(context, await readSheet(context, drawOf(params))) };
-  });
-  route(drawsApi.schedule, async ({ context, params }) => ({
-    items: await playSchedule(context, params.id),
-  }));
-  route(drawsApi.orderOfPlay, ({ context, params, query }) =>
-    orderOfPlay(context, params.id, query),
+  // Every viewer of a tournament asks for one of these as soon as a match begins or ends.
+  route(drawsApi.draw, (call) =>
+    sharedReply(call, () => wholeDraw(call.context, drawOf(call.params))),
   );
-  route(drawsApi.results, ({ context, params, query }) => listResults(context, params.id, query));
+  route(drawsApi.schedule, (call) =>
+    sharedReply(call, async () => ({ items: await playSchedule(call.context, call.params.id) })),
+  );
+  route(drawsApi.orderOfPlay, (call) =>
+    sharedReply(call, () => orderOfPlay(call.context, call.params.id, call.query)),
+  );
+  route(drawsApi.results, (call) =>
+    sharedReply(call, () => listResults(call.context, call.params.id, call.query)),
+  );
   route(drawsApi.entries, ({ context, user, params, query }) =>
     listEntries(context, user, params.id, query),
   );
   route(drawsApi.match, ({ context, user, params }) => matchDetail(context, user, params.id));
   route(drawsApi.nextMatches, async ({ context, user }) => ({
-    items: await nextMatchesOf(context, user.id),
+    items: (await mayHaveEntries(context, user.id)) ? await nextMatchesOf(context, user.id) : [],
   }));
 }
 

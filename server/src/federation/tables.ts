@@ -27,6 +27,7 @@ export const federationPlayers = pgTable(
     sample: boolean().notNull().default(false),
   },
   (player) => [
+    index().on(player.nameKey, player.id),
     uniqueIndex('one_player_per_name_without_id')
       .on(player.nameKey)
       .where(sql`${player.federationId} is null`),

@@ -12,6 +12,10 @@ export function* inBatches<Row>(rows: readonly Row[], size = ROWS_PER_STATEMENT)
 export const contains = (column: Column, text: string): SQL =>
   ilike(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
 
+/** One of any number of IDs, sent as a single value, so that a long list needs no batches. */
+export const amongIds = (column: Column, ids: readonly string[]): SQL =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
 /** Makes transactions that name the same thing take turns, across servers too. */
 export async function takeTurn({ db }: Context, name: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);

@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, gt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, exists, gt, sql, type SQL } from 'drizzle-orm';
 import type { Page, PageQuery } from '@squash/core/api/paging';
 import { cityKey } from '@squash/core/places/cityKey';
 import {
@@ -17,38 +17,51 @@ import { only } from '../platform/sql';
 import { ratedMatchesOf, standingMovesOf } from './ledger';
 import { ratingLedger } from './tables';
 
-/** The players that a condition on `users` selects, best rating first. It must cover visibility. */
+/** How many stand before a player in the table, and how many of those are rated higher. */
+async function countAhead(
+  { db }: Context,
+  who: SQL | undefined,
+  { id, rating }: { id: string; rating: number },
+): Promise<{ before: number; higher: number }> {
+  const counts = await db
+    .select({ before: count(), higher: count(sql`nullif(${users.rating}, ${rating})`) })
+    .from(users)
+    .where(and(who, sql`(${users.rating}, ${users.id}) > (${rating}, ${id})`));
+  return only(counts);
+}
+
+/**
+ * The players that a condition on `users` selects, best rating first. It must cover visibility.
+ * Level players share a rank. A page reads nobody who stands after it.
+ */
 export async function ratingTable(
   context: Context,
   who: SQL | undefined,
   query: PageQuery,
 ): Promise<Page<RankedPlayer>> {
-  const rank = sql`rank() over (order by ${users.rating} desc)`.mapWith(Number).as('rank');
-  const ranked = context.db
-    .select({ id: users.id, rating: users.rating, rank })
-    .from(users)
-    .where(who)
-    .as('ranked');
-  const paging = keyset(query, 'desc', [ranked.rating, ranked.id]);
+  const paging = keyset(query, 'desc', [users.rating, users.id]);
   const rows = await context.db
     .select({
       ...summaryColumns,
-      rating: ranked.rating,
-      rank: ranked.rank,
-      ratedMatches: ratedMatchesOf(context, ranked.id),
+      rating: users.rating,
+      ratedMatches: ratedMatchesOf(context, users.id),
       cursor: paging.cursor,
     })
-    .from(ranked)
-    .innerJoin(users, eq(users.id, ranked.id))
-    .where(paging.after)
+    .from(users)
+    .where(and(who, paging.after))
     .orderBy(...paging.order)
     .limit(paging.limit);
-  return paging.page(rows, ({ rank, rating, ratedMatches, ...player }) => ({
-    rank,
-    rating,
-    ratedMatches,
-    player: toPlayerSummary(player),
-  }));
+  const { before, higher } =
+    query.cursor && rows[0] ? await countAhead(context, who, rows[0]) : { before: 0, higher: 0 };
+  return paging.page(rows, ({ rating, ratedMatches, ...player }) => {
+    const firstLevel = rows.findIndex((row) => row.rating === rating);
+    return {
+      rank: 1 + (firstLevel === 0 ? higher : before + firstLevel),
+      rating,
+      ratedMatches,
+      player: toPlayerSummary(player),
+    };
+  });
 }
 
 const ratedInCity = (

@@ -1,10 +1,10 @@
-import { and, inArray, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { daySpan, dayWithWeekday } from '@squash/core/tournaments/days';
 import { statusOn } from '@squash/core/tournaments/status';
 import type { StoredTournament } from '@squash/core/tournaments/tournament';
 import { type NewAlert, raiseAlerts } from '../alerts/alerts';
 import type { Context } from '../platform/context';
-import { inBatches } from '../platform/sql';
+import { amongIds } from '../platform/sql';
 import { calendarOf } from './calendarCopy';
 import { tournamentLink } from './link';
 import { type Milestone, MILESTONES, watches } from './tables';
@@ -28,24 +28,23 @@ export async function announceMilestones(context: Context): Promise<void> {
   const now = context.clock.now().getTime();
   for (const milestone of MILESTONES) {
     const reached = calendar.listings.filter((listing) => statusOn(listing, now) === milestone);
-    for (const ids of inBatches(reached.map(({ tournament }) => tournament.id))) {
-      const unaware = await context.db
-        .update(watches)
-        .set({ knownMilestone: milestone })
-        .where(
-          and(
-            inArray(watches.tournamentId, ids),
-            sql`${watches.knownMilestone} is distinct from ${milestone}`,
-          ),
-        )
-        .returning({ userId: watches.userId, id: watches.tournamentId });
-      const alerts = unaware.flatMap(({ userId, id }) => {
-        const listing = calendar.get(id);
-        return listing
-          ? { ...NEWS[milestone](listing.tournament), userId, link: tournamentLink(id) }
-          : [];
-      });
-      await raiseAlerts(context, alerts);
-    }
+    const ids = reached.map(({ tournament }) => tournament.id);
+    const unaware = await context.db
+      .update(watches)
+      .set({ knownMilestone: milestone })
+      .where(
+        and(
+          amongIds(watches.tournamentId, ids),
+          sql`${watches.knownMilestone} is distinct from ${milestone}`,
+        ),
+      )
+      .returning({ userId: watches.userId, id: watches.tournamentId });
+    const alerts = unaware.flatMap(({ userId, id }) => {
+      const listing = calendar.get(id);
+      return listing
+        ? { ...NEWS[milestone](listing.tournament), userId, link: tournamentLink(id) }
+        : [];
+    });
+    await raiseAlerts(context, alerts);
   }
 }

@@ -32,9 +32,15 @@ async function viewpointOf(
   return { now, watched: new Set(await watchedIds(context, user.id)) };
 }
 
-function sendCalendar(context: Context, reply: FastifyReply, listings: Listing[]): FastifyReply {
+async function sendCalendar(
+  context: Context,
+  reply: FastifyReply,
+  listings: Listing[],
+): Promise<FastifyReply> {
   const origin = publicOrigin(context, reply.request);
-  return reply.type('text/calendar; charset=utf-8').send(calendarText(context, listings, origin));
+  return reply
+    .type('text/calendar; charset=utf-8')
+    .send(await calendarText(context, listings, origin));
 }
 
 export function tournamentRoutes(route: RegisterRoute): void {

@@ -13,12 +13,32 @@ interface Entry {
   cityKey: string | null;
   /** The searchable words, each after a space. */
   words: string;
+  /** The shelves that it stands on. */
+  labels: string[];
 }
 
 type CountedCity = VenueCity & { key: string };
 
 const alphabetically = new Intl.Collator('en', { numeric: true }).compare;
 const wordsIn = (text: string): string[] => foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+
+/** Working out an entry is most of a directory's cost, so the next directory reuses it. */
+const knownEntries = new WeakMap<Club, Entry>();
+
+function entryOf(venue: Club): Entry {
+  const known = knownEntries.get(venue);
+  if (known) return known;
+  const { name, city, address, type, countryCode } = venue;
+  const key = city && cityKey(city);
+  const words = wordsIn([name, city, ...otherCityNames(city ?? ''), address].join(' '));
+  const labels = new Set([`city ${key ?? ''}`, `type ${type}`, `in ${countryCode}`]);
+  for (const word of words) {
+    for (let size = 1; size <= INDEXED_LETTERS; size++) labels.add(`word ${word.slice(0, size)}`);
+  }
+  const entry = { venue, cityKey: key, words: ` ${words.join(' ')}`, labels: [...labels] };
+  knownEntries.set(venue, entry);
+  return entry;
+}
 
 function pageAfter<Item>(
   items: readonly Item[],
@@ -42,7 +62,7 @@ export class VenueDirectory {
     const inOrder = venues.toSorted(
       (a, b) => alphabetically(a.name, b.name) || alphabetically(a.id, b.id),
     );
-    for (const venue of inOrder) this.shelve(venue);
+    for (const venue of inOrder) this.shelve(entryOf(venue));
 
     const countries = new Map<string, number>();
     const cities = new Map<string, CountedCity>();
@@ -65,6 +85,11 @@ export class VenueDirectory {
       );
   }
 
+  /** A directory in which this venue is added or replaced. */
+  with(venue: Club): VenueDirectory {
+    return new VenueDirectory([...this.find({}).filter(({ id }) => id !== venue.id), venue]);
+  }
+
   find(filter: VenueFilter): Club[] {
     return this.entriesFor(filter).map(({ venue }) => venue);
   }
@@ -83,16 +108,9 @@ export class VenueDirectory {
     return pageAfter(found, paging, ({ countryCode, key }) => countryCode + key);
   }
 
-  private shelve(venue: Club): void {
-    const { name, city, address, type, countryCode } = venue;
-    const words = wordsIn([name, city, ...otherCityNames(city ?? ''), address].join(' '));
-    const entry = { venue, cityKey: city && cityKey(city), words: ` ${words.join(' ')}` };
-    const labels = new Set([`city ${entry.cityKey ?? ''}`, `type ${type}`, `in ${countryCode}`]);
-    for (const word of words) {
-      for (let size = 1; size <= INDEXED_LETTERS; size++) labels.add(`word ${word.slice(0, size)}`);
-    }
+  private shelve(entry: Entry): void {
     this.entries.push(entry);
-    for (const label of labels) {
+    for (const label of entry.labels) {
       const shelf = this.shelves.get(label);
       if (shelf) shelf.push(entry);
       else this.shelves.set(label, [entry]);

@@ -29,7 +29,7 @@ export async function saveVenues(context: Context, records: VenueRecord[]): Prom
       .values(batch.map((venue) => ({ ...venue, cityKey: venue.city && cityKey(venue.city) })))
       .onConflictDoUpdate({ target: clubs.id, set: REPLACED });
   }
-  if (records.length > 0) await announceVenueChange(context);
+  if (records[0]) await announceVenueChange(context, records[1] ? undefined : records[0].id);
 }
 
 export async function readVenue({ db }: Context, id: string): Promise<ClubRow> {
