@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-export const uuid = z.guid('That link or ID is incomplete. Check it and try again.');
+/** In lower case, as the database gives IDs back, so that two spellings of one compare equal. */
+export const idField = (message: string): z.ZodGUID => z.guid(message).toLowerCase();
+
+export const uuid = idField('That link or ID is incomplete. Check it and try again.');
 export const byId = z.object({ id: uuid });
 
 /** A calendar day, `YYYY-MM-DD`, never shifted by a time zone. */

@@ -50,7 +50,7 @@ export const localApi = {
       'Invite a member to a local tournament. An organiser who names themself is entered at once.',
     access,
     params: byId,
-    body: z.object({ userId: uuid.toLowerCase(), category }),
+    body: z.object({ userId: uuid, category }),
     reply: done,
   }),
   answer: endpoint({

@@ -8,7 +8,6 @@ import {
   KNOCKOUTS,
   leagueSettings,
   leagueSummary,
-  lowerCaseId,
   teamEntry,
   teamName,
   teamSummary,
@@ -122,7 +121,7 @@ export const leaguesApi = {
     path: '/leagues/:id',
     summary: 'Rename a league, hand it over, or change its format before it has fixtures',
     ...onOne,
-    body: leagueSettings.extend({ organiserId: lowerCaseId.optional() }),
+    body: leagueSettings.extend({ organiserId: uuid.optional() }),
     reply: leagueSummary,
   }),
   remove: endpoint({
@@ -211,9 +210,7 @@ export const tiesApi = {
     summary: 'Name the people who may mark this tie’s rubbers',
     ...onTie,
     body: z.object({
-      refereeIds: z
-        .array(lowerCaseId)
-        .max(MAX_REFEREES, `A tie has up to ${MAX_REFEREES} referees`),
+      refereeIds: z.array(uuid).max(MAX_REFEREES, `A tie has up to ${MAX_REFEREES} referees`),
     }),
   }),
   setLineUp: endpoint({

@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { playerSummary } from '../accounts/profile';
-import { requiredText, uuid } from '../api/fields';
+import { idField, requiredText, uuid } from '../api/fields';
 import { matchFormat } from '../scoring/format';
 
 export const MAX_GROUPS = 16;
 export const MAX_TEAMS_PER_GROUP = 16;
 export const MAX_ROSTER = 30;
 export const MAX_RUBBERS = 7;
-
-export const lowerCaseId = uuid.toLowerCase();
 
 export const hasRepeats = (ids: readonly string[]): boolean => new Set(ids).size < ids.length;
 
@@ -32,11 +30,11 @@ export const teamEntry = z
     group: wholeNumber('The group', MAX_GROUPS),
     /** In team order, strongest first. */
     playerIds: z
-      .array(lowerCaseId)
+      .array(uuid)
       .min(1, 'Add at least one player')
       .max(MAX_ROSTER, `A team has up to ${MAX_ROSTER} players`)
       .refine((ids) => !hasRepeats(ids), 'A player can be in the team only once'),
-    captainId: z.guid('Choose the captain').toLowerCase(),
+    captainId: idField('Choose the captain'),
   })
   .refine(({ playerIds, captainId }) => playerIds.includes(captainId), {
     path: ['captainId'],

@@ -4,7 +4,7 @@ import { instant, uuid } from '../api/fields';
 import { matchStatus } from '../matches/match';
 import { finalResult, gameScores, typedResult } from '../matches/result';
 import { clubSummary } from '../venues/api';
-import { lowerCaseId, MAX_ROSTER, teamName, tieStage } from './league';
+import { MAX_ROSTER, teamName, tieStage } from './league';
 import { tieSide, tieTally } from './tally';
 import { sheetRubber, tieSheet } from './tieSheet';
 
@@ -50,7 +50,7 @@ export const tieSchedule = z.object({
 });
 export type TieSchedule = z.output<typeof tieSchedule>;
 
-export const lineUpCorrection = z.object({ playerIds: z.array(lowerCaseId).max(MAX_ROSTER) });
+export const lineUpCorrection = z.object({ playerIds: z.array(uuid).max(MAX_ROSTER) });
 export const lineUpEntry = z.object({
   playerIds: lineUpCorrection.shape.playerIds.min(1, 'Choose at least one player'),
 });
@@ -58,7 +58,7 @@ export const lineUpEntry = z.object({
 export const rubberEntry = z.object({
   result: typedResult,
   /** Whom the result was typed for. It is refused if the line-ups have changed since. */
-  players: z.object({ A: lowerCaseId, B: lowerCaseId }).optional(),
+  players: z.object({ A: uuid, B: uuid }).optional(),
   /** The results that the sender knew of. It is refused if the rubber holds another by now. */
   replaces: z.array(finalResult).max(MAX_REPLACED_RESULTS).optional(),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { playerSummary } from '../accounts/profile';
 import { endpoint } from '../api/endpoint';
-import { byId, day, optionalText, uuid } from '../api/fields';
+import { idField, byId, day, optionalText, uuid } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 import { socketEvent, type Room } from '../api/socket';
 import { eventBatch, rallyEvent, type RallyEvent } from '../scoring/events';
@@ -23,7 +23,7 @@ export type MatchSetup = z.output<typeof matchSetup>;
 export const matchEntry = typedResult.extend({
   /** Makes the request safe to repeat after a lost reply. */
   id: uuid.optional(),
-  opponentId: z.guid('Choose your opponent').toLowerCase(),
+  opponentId: idField('Choose your opponent'),
   date: day,
   venueId: uuid.nullish(),
   bestOf: matchFormat.shape.bestOf,

@@ -29,10 +29,7 @@ export type FixtureKind = FixtureRef['kind'];
 
 /** A player with an account, or a guest. */
 export const playerChoice = z.union(
-  [
-    z.object({ userId: uuid.toLowerCase() }),
-    z.object({ name: requiredText('A guest’s name', 80) }),
-  ],
+  [z.object({ userId: uuid }), z.object({ name: requiredText('A guest’s name', 80) })],
   'A player is a userId, or a guest’s name of up to 80 characters',
 );
 export type PlayerChoice = z.output<typeof playerChoice>;

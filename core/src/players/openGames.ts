@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { playerSummary, skillLevel } from '../accounts/profile';
 import { endpoint } from '../api/endpoint';
-import { byId, done, instant, uuid } from '../api/fields';
+import { idField, byId, done, instant, uuid } from '../api/fields';
 import { pageOf, pageQuery } from '../api/paging';
 import { clubSummary } from '../venues/api';
 
@@ -32,7 +32,7 @@ export type OpenGame = z.output<typeof openGame>;
 const SPOTS_RULE = `Offer from 1 to ${MAX_SPOTS} spots`;
 
 export const openGameDraft = z.object({
-  clubId: z.guid('Choose one of your home clubs'),
+  clubId: idField('Choose one of your home clubs'),
   startsAt: instant,
   level: skillLevel,
   spots: z.int(SPOTS_RULE).min(1, SPOTS_RULE).max(MAX_SPOTS, SPOTS_RULE).default(1),

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { plainFrameworkMessage, plainValidationMessage } from './plainWords';
 import { Refusal } from './refusal';
 
 /** The SQLSTATE of a failed query, such as 23505 for a unique violation. */
@@ -15,14 +16,10 @@ const isOutage = (error: unknown): boolean =>
   error instanceof DrizzleQueryError &&
   (OUTAGE_CODE.test(sqlState(error) ?? '') || OUTAGE_MESSAGE.test(error.cause?.message ?? ''));
 
-const ZOD_WORDING = /^(Invalid|Too (big|small)|Unrecognized)/;
-
 function asRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const { message = 'Invalid input', instancePath = '' } = error.validation[0] ?? {};
-    const field = instancePath.slice(1).replaceAll('/', '.') || 'the request';
-    return new Refusal(400, ZOD_WORDING.test(message) ? `Check ${field}. ${message}` : message);
+  if (hasZodFastifySchemaValidationErrors(error) && error.validation[0]) {
+    return new Refusal(400, plainValidationMessage(error.validation[0]));
   }
   // Class 22 is a value that the database cannot hold, such as a NUL character or the year 0.
   if (sqlState(error)?.startsWith('22')) {
@@ -32,7 +29,7 @@ function asRefusal(error: FastifyError): Refusal | undefined {
     return new Refusal(503, 'The service is unavailable just now. Try again in a moment.');
   }
   const { statusCode = 500 } = error;
-  return statusCode < 500 ? new Refusal(statusCode, error.message) : undefined;
+  return statusCode < 500 ? new Refusal(statusCode, plainFrameworkMessage(error)) : undefined;
 }
 
 export function replyToError(

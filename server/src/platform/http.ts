@@ -13,9 +13,11 @@ import {
 import { endpoint } from '@squash/core/api/endpoint';
 import { DONE, done } from '@squash/core/api/fields';
 import type { Area, Identify } from './area';
+import { ignoreBlankQueryValues } from './blankQueryValues';
 import type { Context } from './context';
 import { closeWhenDrained } from './draining';
 import { replyToError } from './errorReply';
+import { acceptJsonBodies } from './jsonBodies';
 import { logRequests } from './log';
 import { mediaFolder } from './mediaFiles';
 import { limitRequests, REQUESTS_PER_ADDRESS_MINUTE } from './rateLimits';
@@ -61,6 +63,8 @@ export async function createHttpServer(
     encodings: ['gzip'],
     globalDecompression: false,
   });
+  acceptJsonBodies(http);
+  ignoreBlankQueryValues(http);
   await http.register(multipart, { limits: { files: 1, fields: 20, fieldSize: 10_000 } });
   await http.register(swagger, {
     openapi: {

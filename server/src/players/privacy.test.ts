@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
 import { beforeAll, expect, it, vi } from 'vitest';
 import { accountsApi } from '@squash/core/accounts/api';
 import { JOIN_ROOM } from '@squash/core/api/socket';
@@ -7,19 +6,16 @@ import { matchesApi } from '@squash/core/matches/api';
 import { playersApi } from '@squash/core/players/api';
 import { requestChatApi } from '@squash/core/players/requests';
 import { logOf, pointsTo } from '@squash/core/scoring/sampleLogs';
-import { users } from '../accounts/tables';
 import { areas } from '../areas';
 import { between } from '../matches/testMatches';
 import { sampleId } from '../platform/demo';
+import { HOME, markPrivateDetails } from '../testing/privateDetails';
 import { planWalk, storedIds } from '../testing/routeWalk';
 import { nextEvent, sharedTestServer } from '../testing/testServer';
 import { makePartners } from './testPlayers';
 
 const server = sharedTestServer({ settings: { SEED: 'demo' } });
 
-const HOME = { lat: 18.537717, lng: 73.871131 };
-const SECRETS = [/7700900\d{3}/, /@private\.example/, /18\.5377/, /73\.8711/];
-const PRIVATE_FIELDS = /^(phone|e?mail|lat|lng|latitude|longitude|location|distance|km)/i;
 const EXAMPLES = {
   lat: 18.52,
   lng: 73.86,
@@ -29,29 +25,14 @@ const EXAMPLES = {
   limit: 200,
 };
 
-let asha, meera, playerIds, ids;
+let asha, meera, leaksIn, ids;
 
 beforeAll(async () => {
   asha = await server.signIn('asha@sample.example');
   meera = await server.signIn('meera@sample.example');
-  const { db } = server.context;
-  await db.update(users).set({ email: sql`${users.id} || '@private.example'` });
-  await db.update(users).set(HOME).where(eq(users.under18, false));
-  playerIds = new Set((await db.select().from(users)).map(({ id }) => id));
+  leaksIn = await markPrivateDetails(server.context);
   ids = [asha.id, ...(await storedIds(server.context, 2))];
 });
-
-/** Known private values anywhere in the text, and private fields on anything that is a player. */
-function leaksIn(text) {
-  const leaks = SECRETS.flatMap((secret) => secret.exec(text) ?? []);
-  if (!/^[[{]/.test(text)) return leaks;
-  JSON.parse(text, (_, value) => {
-    if (playerIds.has(value?.id))
-      leaks.push(...Object.keys(value).filter((key) => PRIVATE_FIELDS.test(key)));
-    return value;
-  });
-  return leaks;
-}
 
 const newStranger = () =>
   server.newPlayer('Stranger', { homeClubIds: [sampleId('Riverside Academy')] });

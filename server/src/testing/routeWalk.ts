@@ -3,19 +3,24 @@ import type { Endpoint } from '@squash/core/api/endpoint';
 import type { Context } from '../platform/context';
 import { rowsOf } from '../platform/sql';
 
-interface Schema {
-  type?: string;
+export interface Schema {
+  type?: string | string[];
   format?: string;
   pattern?: string;
   enum?: unknown[];
   const?: unknown;
   anyOf?: Schema[];
+  oneOf?: Schema[];
   minimum?: number;
+  maximum?: number;
+  maxLength?: number;
+  maxItems?: number;
+  items?: Schema;
   required?: string[];
   properties?: Record<string, Schema>;
 }
 
-interface Operation {
+export interface Operation {
   parameters?: { name: string; in: string; required?: boolean; schema: Schema }[];
   requestBody?: { content: Record<string, { schema: Schema } | undefined> };
 }
@@ -60,7 +65,7 @@ function valueFor(name: string, schema: Schema, examples: Examples, id: string):
   const number = Math.max(1, schema.minimum ?? 1);
   const byFormat: Examples = { date: '2027-01-09', 'date-time': '2027-01-09T10:00:00Z' };
   const byType: Examples = { string: 'Pune', integer: number, number, boolean: true, array: [] };
-  return schema.const ?? byFormat[schema.format ?? ''] ?? byType[schema.type ?? 'string'];
+  return schema.const ?? byFormat[schema.format ?? ''] ?? byType[String(schema.type ?? 'string')];
 }
 
 function callsFor(path: string, operation: Operation, examples: Examples, id: string): Call[] {
@@ -83,22 +88,32 @@ function callsFor(path: string, operation: Operation, examples: Examples, id: st
   });
 }
 
-/** Every route with its calls: once if it takes no ID, else once for each ID. Reads come first. */
-export function planWalk(
-  { paths }: OpenApi,
-  ids: string[],
-  examples: Examples,
-): { method: Endpoint['method']; path: string; calls: Call[] }[] {
-  const routes = Object.entries(paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([method, operation]) => {
-      const calls = ids.flatMap((id) => callsFor(path, operation, examples, id));
-      const distinct = new Map(calls.map((call) => [JSON.stringify(call), call]));
-      return {
+export interface Route {
+  method: Endpoint['method'];
+  path: string;
+  operation: Operation;
+}
+
+/** Reads come first. */
+export const routesIn = ({ paths }: OpenApi): Route[] =>
+  Object.entries(paths)
+    .flatMap(([path, operations]) =>
+      Object.entries(operations).map(([method, operation]) => ({
         method: method.toUpperCase() as Endpoint['method'],
         path,
-        calls: [...distinct.values()],
-      };
-    }),
-  );
-  return routes.sort((a, b) => Number(b.method === 'GET') - Number(a.method === 'GET'));
-}
+        operation,
+      })),
+    )
+    .sort((a, b) => Number(b.method === 'GET') - Number(a.method === 'GET'));
+
+/** Every route with its calls: once if it takes no ID, else once for each ID. */
+export const planWalk = (
+  openApi: OpenApi,
+  ids: string[],
+  examples: Examples,
+): (Route & { calls: Call[] })[] =>
+  routesIn(openApi).map((route) => {
+    const calls = ids.flatMap((id) => callsFor(route.path, route.operation, examples, id));
+    const distinct = new Map(calls.map((call) => [JSON.stringify(call), call]));
+    return { ...route, calls: [...distinct.values()] };
+  });

@@ -4,7 +4,7 @@ import { changesBetween } from '@squash/core/tournaments/changes';
 import type { TournamentFacts } from '@squash/core/tournaments/tournament';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
-import { only, takeTurn } from '../platform/sql';
+import { inBatches, only, takeTurn } from '../platform/sql';
 import { announceCalendarChange } from './calendarCopy';
 import { type Edit, followUpEdits } from './edits';
 import { tournamentRows } from './lookup';
@@ -52,10 +52,6 @@ export const saveTournaments = (
   { idFor = () => randomUUID(), ...origin }: Origin = FEDERATION,
 ): Promise<string[]> =>
   changeCalendar(context, async (context) => {
-    const stored = await tournamentRows(
-      context,
-      entries.flatMap(({ id }) => id ?? []),
-    );
     const revision = await nextRevision(context);
     const updatedAt = context.clock.now();
     const written = new Map<string, TournamentRow>();
@@ -85,12 +81,25 @@ export const saveTournaments = (
       return id;
     }
 
-    const ids = entries.map((entry) =>
-      entry.id ? update(found(stored.get(entry.id), 'Tournament'), entry) : create(entry),
-    );
-    await writeRows(context, [...written.values()]);
-    await followUpEdits(context, edits);
-    if (written.size > 0) await announceCalendarChange(context);
+    const ids: string[] = [];
+    let hasWritten = false;
+    // A batch at a time, so that a large import never holds every row before and after.
+    for (const batch of inBatches(entries)) {
+      const stored = await tournamentRows(
+        context,
+        batch.flatMap(({ id }) => id ?? []),
+      );
+      for (const entry of batch) {
+        ids.push(
+          entry.id ? update(found(stored.get(entry.id), 'Tournament'), entry) : create(entry),
+        );
+      }
+      await writeRows(context, [...written.values()]);
+      await followUpEdits(context, edits.splice(0));
+      hasWritten ||= written.size > 0;
+      written.clear();
+    }
+    if (hasWritten) await announceCalendarChange(context);
     return ids;
   });
 

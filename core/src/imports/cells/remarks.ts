@@ -26,7 +26,9 @@ export function readDisruption(remark: string): Disruption | 'unclear' | undefin
   if (!MENTION.test(text)) return undefined;
   const statements = text
     .split(/[.;|,()[\]/!-]|(?<=status):/)
-    .map((clause) => PLAIN_STATEMENT.exec(clause.replace(/^[^\p{L}\d]+|[\s*]+$|:.*/gu, '')))
+    .map((clause) =>
+      PLAIN_STATEMENT.exec(clause.replace(/^[^\p{L}\d]+|(?<![\s*])[\s*]+$|:.*/gu, '')),
+    )
     .filter((statement) => statement !== null);
   if (statements.length === 0) return 'unclear';
   return statements.some((statement) => statement.groups?.cancelled) ? 'cancelled' : 'postponed';

@@ -5,9 +5,11 @@ export class Unreadable {
 
 /** A cell on one line, without the invisible characters that copying and exporting leave. */
 export const tidyCell = (text: string): string =>
+  text &&
   text
     .replace(/[\u200b\ufeff\u00ad\u200e\u200f]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    // A lone space does not match, so most cells are not copied.
+    .replace(/(?! [^\s\p{Cc}])[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize('NFC');
 

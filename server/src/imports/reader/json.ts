@@ -1,11 +1,14 @@
 import { tidyCell } from '@squash/core/imports/cells/text';
 import { MAX_IMPORT_ROWS, TOO_MANY_ROWS } from '@squash/core/imports/limits';
+import { jsonShapeFault } from '../../platform/jsonShape';
 import { UnreadableFile } from './sheet';
 
 export type JsonRecord = Map<string, string>;
 type JsonObject = Record<string, unknown>;
 
 const MAX_DEPTH = 4;
+const MAX_VALUES = 2_000_000;
+const MAX_FIELDS = 10_000;
 
 const isObject = (value: unknown): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -54,14 +57,22 @@ function valueText(value: unknown, depth = 0): string {
 
 function toRecord(item: unknown): JsonRecord {
   if (!isObject(item)) return new Map();
-  const fields =
+  const fields: JsonObject =
     item.type === 'Feature' && 'geometry' in item
       ? { id: item.id, ...(item.properties as JsonObject), ...centreOf(item.geometry) }
       : item;
-  return new Map(Object.entries(fields).map(([key, value]) => [key, tidyCell(valueText(value))]));
+  const keys = Object.keys(fields);
+  if (keys.length > MAX_FIELDS) {
+    throw new UnreadableFile(
+      `An object in the JSON has more than ${MAX_FIELDS.toLocaleString('en')} fields. Give one object for each row.`,
+    );
+  }
+  return new Map(keys.map((key) => [key, tidyCell(valueText(fields[key]))]));
 }
 
 function parse(text: string): unknown {
+  const fault = jsonShapeFault(text, MAX_VALUES);
+  if (fault) throw new UnreadableFile(`The JSON ${fault}. Give a plain list of rows.`);
   try {
     return JSON.parse(text);
   } catch (cause) {

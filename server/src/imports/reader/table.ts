@@ -9,7 +9,7 @@ import type { Findings, RowPlace } from '../findings';
 import { findHeader, layoutFinder, missingFields, type Columns, type Header } from './columns';
 import { readDelimited } from './delimited';
 import { isJson, readRecords, type JsonRecord } from './json';
-import { UnreadableFile, type Sheet } from './sheet';
+import { textCounter, UnreadableFile, type Sheet } from './sheet';
 import { isWorkbook, readSheets } from './workbook';
 
 export type Cells<Field extends string> = Partial<Record<Field, string>>;
@@ -64,6 +64,7 @@ function rowsUnder<Field extends string>(
 ): TableRow<Field>[] {
   const rows: TableRow<Field>[] = [];
   const fields = [...layout];
+  const counted = textCounter();
   const isHeaderAgain = (cells: string[]): boolean =>
     fields.every(([, at]) => nameKey(cells[at] ?? '') === nameKey(headings[at] ?? ''));
 
@@ -73,7 +74,7 @@ function rowsUnder<Field extends string>(
     const row: TableRow<Field> = { number, sheet: sheet.name, cells: {}, filled };
     for (const [field, at] of fields) {
       const text = cells[at]?.slice(0, LONGEST_CELL) ?? '';
-      row.cells[field] = DITTO.test(text) ? (rows.at(-1)?.cells[field] ?? '') : text;
+      row.cells[field] = counted(DITTO.test(text) ? (rows.at(-1)?.cells[field] ?? '') : text);
     }
     if (cells.slice(headings.length).some(Boolean)) {
       const fix = 'Put quotation marks around a cell that contains the separator';

@@ -2,8 +2,14 @@ import { tidyCell } from '@squash/core/imports/cells/text';
 import { MAX_IMPORT_ROWS, TOO_MANY_ROWS } from '@squash/core/imports/limits';
 import { Unzip, UnzipInflate } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { columnNumber, fillMergedCells, tabsIn, type WorkbookParts } from './workbookXml';
-import { HEADER_SEARCH_ROWS, LAST_SHEET_ROW, UnreadableFile, type Sheet } from './sheet';
+import { columnNumber, fillMergedCells, tabsIn, type Tab, type WorkbookParts } from './workbookXml';
+import {
+  HEADER_SEARCH_ROWS,
+  LAST_SHEET_ROW,
+  textCounter,
+  UnreadableFile,
+  type Sheet,
+} from './sheet';
 
 const MAX_UNPACKED_MEGABYTES = 64;
 /** The library fills every sheet out to a rectangle, however few of its cells are used. */
@@ -11,7 +17,7 @@ const MAX_CELLS = 5_000_000;
 /** Deflate grows data about a thousandfold at most, so one step stays small. */
 const STEP_BYTES = 8 * 1024;
 
-const ROW_TAG = /<(?:\w+:)?row\b[^<>]*?\sr=["'](\d+)/g;
+const ROW_TAG = /<(?:\w+:)?row\b(?:[^<>]*?\sr=["'](\d+))?/g;
 const FILLED_CELL_TAG = /<(?:\w+:)?c\b[^<>]*?\sr=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
 
 export const isWorkbook = (bytes: Uint8Array): boolean =>
@@ -48,13 +54,16 @@ function refuseIfHuge(parts: WorkbookParts): void {
   let cells = 0;
   for (const xml of parts.values()) {
     let [rows, columns, rowsWithEmpty] = [0, 0, 0];
-    for (const [, row] of xml.matchAll(ROW_TAG))
-      rowsWithEmpty = Math.max(rowsWithEmpty, Number(row));
+    // A row with no number follows the one before it.
+    for (const [, row = 0] of xml.matchAll(ROW_TAG)) {
+      rowsWithEmpty = Math.max(rowsWithEmpty + 1, Number(row));
+      if (rowsWithEmpty > LAST_SHEET_ROW) throw new UnreadableFile(TOO_MANY_ROWS);
+    }
     for (const [, letters = '', row] of xml.matchAll(FILLED_CELL_TAG)) {
       rows = Math.max(rows, Number(row));
       columns = Math.max(columns, columnNumber(letters));
     }
-    if (rows > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS || rowsWithEmpty > LAST_SHEET_ROW) {
+    if (rows > MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS) {
       throw new UnreadableFile(TOO_MANY_ROWS);
     }
     cells += Math.max(rows * columns, rowsWithEmpty);
@@ -74,21 +83,32 @@ function dateText(date: Date): string {
   return time === '00:00' ? day : `${day} ${time}`;
 }
 
-const cellText = (value: unknown): string =>
-  value instanceof Date ? dateText(value) : tidyCell(String(value ?? ''));
+function cellText(value: unknown, counted: (text: string) => string): string {
+  if (value === null) return '';
+  return value instanceof Date ? dateText(value) : tidyCell(counted(String(value ?? '')));
+}
+
+/** Apart, so that the unpacked XML is let go before the library unpacks its own copy. */
+function inspect(bytes: Uint8Array): Tab[] {
+  const parts = unpackParts(bytes);
+  refuseIfHuge(parts);
+  return tabsIn(parts);
+}
 
 export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const parts = unpackParts(bytes);
-    refuseIfHuge(parts);
-    const tabs = tabsIn(parts);
+    const tabs = inspect(bytes);
+    const counted = textCounter();
     const sheets = await readWorkbook(Buffer.from(bytes));
     // A tab that holds only a chart has no data.
     const named = sheets.filter(({ data }) => data?.length > 0).length > 1;
     return sheets.map(({ sheet, data = [] }, index) => {
-      fillMergedCells(data, tabs[index]?.xml ?? '');
+      fillMergedCells(data, tabs[index]?.merged ?? []);
       const rows = data
-        .map((cells, at) => ({ number: at + 1, cells: cells.map(cellText) }))
+        .map((cells, at) => ({
+          number: at + 1,
+          cells: cells.map((cell) => cellText(cell, counted)),
+        }))
         .filter(({ cells }) => cells.some(Boolean));
       return { name: named ? tidyCell(sheet) : undefined, hidden: tabs[index]?.hidden, rows };
     });

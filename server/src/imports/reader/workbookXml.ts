@@ -14,8 +14,23 @@ const tagsIn = (xml: string | undefined, name: string): string[] =>
 const attribute = (tag: string, name: string): string | undefined =>
   new RegExp(`\\s${name}=["']([^"']*)`).exec(tag)?.[1];
 
+/** A column from 0, and the first and last rows as a spreadsheet numbers them. */
+type MergedCell = [column: number, first: number, last: number];
+
+export interface Tab {
+  hidden: boolean;
+  merged: MergedCell[];
+}
+
+const mergedCellsIn = (worksheet = ''): MergedCell[] =>
+  Array.from(worksheet.matchAll(MERGED_RANGE), ([, letters = '', first, last]) => [
+    columnNumber(letters) - 1,
+    Number(first),
+    Number(last),
+  ]);
+
 /** What the reading library leaves out about each of a workbook's tabs, in their order. */
-export function tabsIn(parts: WorkbookParts): { hidden: boolean; xml: string }[] {
+export function tabsIn(parts: WorkbookParts): Tab[] {
   const targets = new Map(
     tagsIn(parts.get('xl/_rels/workbook.xml.rels'), 'Relationship').map((tag) => [
       attribute(tag, 'Id'),
@@ -26,18 +41,17 @@ export function tabsIn(parts: WorkbookParts): { hidden: boolean; xml: string }[]
     const target = targets.get(attribute(tag, '\\w+:id')) ?? '';
     return {
       hidden: /hidden/i.test(attribute(tag, 'state') ?? ''),
-      xml: parts.get(target.startsWith('/') ? target.slice(1) : `xl/${target}`) ?? '',
+      merged: mergedCellsIn(parts.get(target.startsWith('/') ? target.slice(1) : `xl/${target}`)),
     };
   });
 }
 
 /** A cell merged down several rows is stored in the first alone, but speaks for them all. */
-export function fillMergedCells(rows: Row[], worksheet: string): void {
-  for (const [, letters = '', first, last] of worksheet.matchAll(MERGED_RANGE)) {
-    const column = columnNumber(letters) - 1;
-    const value = rows[Number(first) - 1]?.[column];
+export function fillMergedCells(rows: Row[], merged: MergedCell[]): void {
+  for (const [column, first, last] of merged) {
+    const value = rows[first - 1]?.[column];
     if (value === null || value === undefined) continue;
-    for (let at = Number(first); at < Number(last); at += 1) {
+    for (let at = first; at < last; at += 1) {
       const row = rows[at];
       if (row?.[column] !== null) break;
       row[column] = value;
