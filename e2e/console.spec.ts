@@ -1,8 +1,8 @@
 import { matchesApi } from '@squash/core/matches/api';
 import { pointsTo } from '@squash/core/scoring/sampleLogs';
-import axe from 'axe-core';
 import { ConsolePage } from './support/consolePage';
 import { expect, test } from './support/fixtures';
+import { accessFaults } from './support/scan';
 
 test.describe('signed out', () => {
   let marker: ConsolePage;
@@ -84,20 +84,13 @@ test.describe('signed out', () => {
   });
 
   test('the console, its result check and the summary pass an accessibility scan', async () => {
-    const faults = async () => {
-      await marker.page.evaluate(axe.source);
-      const { violations } = await marker.page.evaluate<axe.AxeResults>(
-        "axe.run({ runOnly: ['wcag2a', 'wcag2aa'] })",
-      );
-      return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
-    };
     await marker.play(pointsTo(2, 1));
-    expect(await faults()).toEqual([]);
+    expect(await accessFaults(marker.page)).toEqual([]);
     await marker.chooseFromMenu('Retirement', 'Who retires? Player B');
     await marker.button('Finalise').click();
-    expect(await faults()).toEqual([]);
+    expect(await accessFaults(marker.page)).toEqual([]);
     await marker.button('Confirm result').click();
-    expect(await faults()).toEqual([]);
+    expect(await accessFaults(marker.page)).toEqual([]);
   });
 
   for (const [width, height] of [

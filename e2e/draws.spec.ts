@@ -27,7 +27,7 @@ test('a parent reads the draw, schedule, players, order of play and results', as
   const page = await openAs(await server.newPlayer('Parent'), `/tournaments/${event.id}?tab=draws`);
   await page.getByRole('radio', { name: 'Quarter-final' }).click();
   await expect(button(page, 'Anika Bapat, seed 1, winner v Bye')).toBeVisible();
-  await expect(button(page, 'Charvi Dixit v Jiya Juneja, winner. walkover')).toBeVisible();
+  await expect(button(page, 'Charvi Dixit v Jiya Juneja, winner walkover')).toBeVisible();
 
   await openTab(page, 'Schedule');
   await button(page, /Girls U15 semi-final.*14:30 to 15:10/).click();

@@ -52,7 +52,7 @@ test('two members start a ladder, and the challenger climbs when the win is conf
 
   const second = await openAs(await member('Uma Iyer'), `/clubs/${clubId}/ladder`);
   await button(second, 'Join ladder').click();
-  await button(second, 'Challenge Tanvi Joshi, position 1').click();
+  await button(second, 'Challenge 1 · Tanvi Joshi').click();
   await button(second, 'Send challenge').click();
   await expect(shown(first, 'Uma Iyer challenged you')).toBeVisible();
   await button(second, 'Record result').click();

@@ -87,14 +87,16 @@ test('acceptance 10: standings follow points, then rubbers difference, and the t
 
   const page = await openAs(league.team('Kites').players[1], '/leagues');
   await button(page, /Winter League/).click();
-  const rows = button(page, /^\d\. /);
+  const rows = button(page, /played \d rubbers difference/);
   await expect(rows).toHaveCount(4);
-  expect(await rows.evaluateAll((all) => all.map((row) => row.ariaLabel))).toEqual([
-    '1. Swifts, played 3, rubbers difference +4, games difference +12, points 10, Cup',
-    '2. Owls, played 3, rubbers difference 0, games difference 0, points 10, Cup',
-    '3. Terns, played 3, rubbers difference +2, games difference +6, points 9, Plate',
-    '4. Kites, played 3, rubbers difference −6, games difference −18, points 3, Plate, Your team',
-  ]);
+  for (const [place, spoken] of [
+    '1 Swifts Cup played 3 rubbers difference +4 games difference +12 points 10',
+    '2 Owls Cup played 3 rubbers difference 0 games difference 0 points 10',
+    '3 Terns Plate played 3 rubbers difference +2 games difference +6 points 9',
+    '4 Kites Plate · Your team played 3 rubbers difference −6 games difference −18 points 3',
+  ].entries()) {
+    await expect(rows.nth(place)).toHaveAccessibleName(spoken);
+  }
   await expect(page.getByRole('progressbar', { name: 'Season progress' })).toHaveAttribute(
     'aria-valuenow',
     '6',

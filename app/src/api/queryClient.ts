@@ -26,6 +26,13 @@ export const refreshQueries = (endpoints?: Endpoint[]): Promise<void> =>
     predicate: ({ queryKey }) => endpoints?.some(({ path }) => path === queryKey[1]) ?? true,
   });
 
+/** Loads again whatever is on screen and has failed, leaving calls that are under way alone. */
+export const retryFailedQueries = (): Promise<void> =>
+  queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+
 /** Drops one account's cached replies. Whatever else the phone keeps, such as matches, stays. */
 export async function forgetPersonalReplies(userId: string): Promise<void> {
   queryClient.removeQueries({ queryKey: [userId] });

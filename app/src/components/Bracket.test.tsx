@@ -5,7 +5,7 @@ import {
   seededLines,
   type Side,
 } from '@squash/core/draws/bracket';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { renderPart } from '../testing/render';
 import { Bracket } from './Bracket';
 import type { BracketCell } from './BracketBox';
@@ -30,19 +30,26 @@ function renderDraw(players: number, onOpen = jest.fn()) {
   );
 }
 
+const match = (first: string, second: string) =>
+  screen
+    .getAllByRole('button', { name: /^v / })
+    .find(
+      (box) => within(box).queryByLabelText(first) && within(box).queryByLabelText(`v ${second}`),
+    );
+
 test('shows a round beside the next, and opens a match', async () => {
   const onOpen = jest.fn();
   await renderDraw(6, onOpen);
-  expect(screen.getByRole('button', { name: 'P1 v bye' })).toBeTruthy();
-  fireEvent.press(screen.getByRole('button', { name: 'undecided v P2' }));
+  expect(match('P1', 'bye')).toBeTruthy();
+  fireEvent.press(match('undecided', 'P2'));
   expect(onOpen).toHaveBeenCalledWith('2.2');
 
   fireEvent.press(screen.getByRole('radio', { name: 'Final' }));
-  expect(screen.getAllByRole('button', { name: / v / })).toHaveLength(1);
+  expect(screen.getAllByRole('button', { name: /^v / })).toHaveLength(1);
 });
 
 test('draws only the top of a big sheet at first', async () => {
   await renderDraw(128);
-  expect(screen.getByRole('button', { name: 'P1 v P128' })).toBeTruthy();
-  expect(screen.queryByRole('button', { name: 'P127 v P2' })).toBeNull();
+  expect(match('P1', 'P128')).toBeTruthy();
+  expect(match('P127', 'P2')).toBeUndefined();
 });

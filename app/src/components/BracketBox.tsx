@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { keepScoresWhole } from './keepScoresWhole';
 import { Row } from './layout';
 import { Pill } from './Pill';
+import { Spoken } from './Spoken';
 import { Text } from './Text';
 
 export interface BracketLine {
@@ -67,16 +68,13 @@ interface BracketBoxProps {
 export const BracketBox = memo(function BracketBox({ cell, onOpen }: BracketBoxProps): ReactNode {
   const { id, lines, note, live, badge, highlighted } = cell;
   return (
-    <Card
-      aria-label={[lines.map(spoken).join(' v '), (live || badge) && 'Live', note]
-        .filter(Boolean)
-        .join('. ')}
-      highlighted={highlighted}
-      onPress={onOpen && (() => onOpen(id))}
-      style={styles.box}
-    >
-      <EntrantLine {...lines[0]} />
-      <EntrantLine {...lines[1]} />
+    <Card highlighted={highlighted} onPress={onOpen && (() => onOpen(id))} style={styles.box}>
+      <Spoken as={spoken(lines[0])}>
+        <EntrantLine {...lines[0]} />
+      </Spoken>
+      <Spoken as={`v ${spoken(lines[1])}`}>
+        <EntrantLine {...lines[1]} />
+      </Spoken>
       {live ? <Pill label="Live" tone="live" /> : badge}
       {note ? (
         <Text variant="small" tone="accent">

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import type { Option } from './option';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { useChosenInView } from './useChosenInView';
 
 interface ChipProps extends Omit<TappableProps, 'children' | 'onPress'> {
   label: string;
@@ -15,7 +16,7 @@ interface ChipProps extends Omit<TappableProps, 'children' | 'onPress'> {
 }
 
 export function Chip({ label, selected, onPress, icon, ...rest }: ChipProps): ReactNode {
-  const { card, edge, text } = usePalette();
+  const { card, text } = usePalette();
   const color = selected ? colors.onAccent : text;
   const checkable = rest.role !== 'button';
   return (
@@ -28,7 +29,10 @@ export function Chip({ label, selected, onPress, icon, ...rest }: ChipProps): Re
       {...rest}
     >
       <View
-        style={[styles.chip, selected ? styles.on : { backgroundColor: card, borderColor: edge }]}
+        style={[
+          styles.chip,
+          selected ? styles.on : { backgroundColor: card, borderColor: colors.outline },
+        ]}
       >
         <Text variant="label" style={[styles.label, { color }]}>
           {label}
@@ -57,6 +61,7 @@ export function Chips<Value extends string | number>({
   onChange,
   wrap,
 }: ChipsProps<Value>): ReactNode {
+  const [strip, reveal] = useChosenInView();
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.row, wrap && styles.wrap]}>
       {options.map((option) => (
@@ -65,6 +70,7 @@ export function Chips<Value extends string | number>({
           role="radio"
           label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
           selected={option.value === value}
+          onLayout={option.value === value && !wrap ? reveal : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -72,7 +78,12 @@ export function Chips<Value extends string | number>({
   );
   if (wrap) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
       {chips}
     </ScrollView>
   );

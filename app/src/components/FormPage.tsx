@@ -1,13 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { messageOf } from '../api/ApiError';
-import { useAppNavigation } from '../navigation/navigate';
 import { Button } from './Button';
 import { confirm } from './confirm';
 import { Page } from './Page';
 import { ErrorText } from './states';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface FormPageProps<Values extends FieldValues, Checked> {
   form: UseFormReturn<Values, unknown, Checked>;
@@ -27,14 +25,13 @@ export function FormPage<Values extends FieldValues, Checked>({
   busy,
   children,
 }: FormPageProps<Values, Checked>): ReactNode {
-  const navigation = useAppNavigation();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
   const saving = useRef(false);
 
-  useUnloadWarning(isDirty);
-  usePreventRemove(isDirty, async ({ data }) => {
-    const leave =
+  useLeaveGuard(
+    isDirty,
+    async () =>
       saving.current ||
       (await confirm({
         title: 'Discard your changes?',
@@ -42,9 +39,8 @@ export function FormPage<Values extends FieldValues, Checked>({
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         destructive: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
-  });
+      })),
+  );
 
   async function save(values: Checked): Promise<void> {
     saving.current = true;

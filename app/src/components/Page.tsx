@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { Surface } from '../theme/surface';
 import { PageFrame, usePageMargins, usePullToRefresh } from './pageFrame';
 
@@ -20,6 +20,8 @@ export function Page({ children, surface = 'dark', onRefresh, footer }: PageProp
       <PageFrame footer={footer}>
         <ScrollView
           contentContainerStyle={margins}
+          // A page with no control on it must still scroll by keyboard.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
         >

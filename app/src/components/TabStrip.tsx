@@ -5,6 +5,7 @@ import { colors, space } from '../theme/theme';
 import type { Option } from './option';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useChosenInView } from './useChosenInView';
 
 interface TabStripProps<Value extends string> {
   options: readonly Option<Value>[];
@@ -19,8 +20,10 @@ export function TabStrip<Value extends string>({
   onChange,
 }: TabStripProps<Value>): ReactNode {
   const { edge, accent } = usePalette();
+  const [strip, reveal] = useChosenInView();
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={[styles.strip, { borderColor: edge }]}
@@ -34,6 +37,7 @@ export function TabStrip<Value extends string>({
               key={option.value}
               role="tab"
               aria-selected={selected}
+              onLayout={selected ? reveal : undefined}
               onPress={() => onChange(option.value)}
               style={[styles.tab, { borderColor: selected ? accent : colors.clear }]}
             >

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { usePalette } from '../theme/surface';
 import { typography } from '../theme/theme';
 
@@ -10,5 +15,10 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: TextProps): ReactNode {
   const color = usePalette()[tone];
-  return <NativeText style={[typography[variant], { color }, style]} {...rest} />;
+  return <NativeText style={[styles.text, typography[variant], { color }, style]} {...rest} />;
 }
+
+// Makes a browser size text as a phone does: it gives way only when told to, and long words break.
+const styles = StyleSheet.create({
+  text: Platform.select({ web: { flexShrink: 0, minWidth: 0, maxWidth: '100%' }, default: {} }),
+});

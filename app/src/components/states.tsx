@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ApiError, messageOf } from '../api/ApiError';
+import { retryFailedQueries } from '../api/queryClient';
+import { openTab } from '../navigation/navigate';
 import { usePalette } from '../theme/surface';
 import { radius, space } from '../theme/theme';
 import { Button } from './Button';
@@ -56,7 +58,26 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   );
 }
 
+/** Calls fail together, so one tap tries them all again. */
+const withOtherFailures = (retry: () => unknown) => (): void => {
+  retry();
+  void retryFailedQueries();
+};
+
+/** A failed load. Where trying again cannot help, it offers the way Home instead. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  if (error instanceof ApiError && (error.status === 403 || error.status === 404)) {
+    return (
+      <View role="alert">
+        <EmptyState
+          icon={error.status === 403 ? 'lock-closed-outline' : 'help-circle-outline'}
+          title="This is not available"
+          message={error.message}
+          action={{ label: 'Go to Home', onPress: () => openTab('Home') }}
+        />
+      </View>
+    );
+  }
   const unreachable = error instanceof ApiError && error.status === null;
   return (
     <View role="alert">
@@ -64,7 +85,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
         icon={unreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
         title="Could not load this"
         message={messageOf(error)}
-        action={{ label: 'Try again', onPress: onRetry }}
+        action={{ label: 'Try again', onPress: withOtherFailures(onRetry) }}
       />
     </View>
   );
@@ -86,17 +107,33 @@ export interface Loadable<Data> {
   refetch: () => unknown;
 }
 
-/** Says that what is on screen is older than it should be. */
-export function StaleNote({ query }: { query: Loadable<unknown> }): ReactNode {
-  if (!query.error || query.data === undefined) return null;
+/** Stands in for a query's data: a skeleton, or why it failed. */
+export function Pending({ query }: { query: Omit<Loadable<unknown>, 'data'> }): ReactNode {
+  return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
+}
+
+/** A failure in one line, where the rest of the screen is still of use. */
+export function RetryLine({
+  problem,
+  onRetry,
+}: {
+  problem: string;
+  onRetry: () => unknown;
+}): ReactNode {
   return (
     <Button
       kind="link"
       icon="cloud-offline-outline"
-      label="Could not refresh. Try again"
-      onPress={query.refetch}
+      label={`${problem}. Try again`}
+      onPress={withOtherFailures(onRetry)}
     />
   );
+}
+
+/** Says that what is on screen is older than it should be. */
+export function StaleNote({ query }: { query: Loadable<unknown> }): ReactNode {
+  if (!query.error || query.data === undefined) return null;
+  return <RetryLine problem="Could not refresh" onRetry={query.refetch} />;
 }
 
 interface LoadedProps<Data> {

@@ -31,6 +31,8 @@ interface LazyViewProps<Props> {
   props: Props;
   /** Show nothing while it loads or if it fails. */
   silent?: boolean;
+  /** Wait under the caller's own `Suspense`, so that several parts appear together. */
+  grouped?: boolean;
 }
 
 /** Loads a part when it is first shown. If it fails, the rest of the app carries on. */
@@ -38,6 +40,7 @@ export function LazyView<Props extends object>({
   load,
   props,
   silent,
+  grouped,
 }: LazyViewProps<Props>): ReactNode {
   const [{ attempt, Part }, setTry] = useState(() => ({ attempt: 0, Part: componentFor(load) }));
   const retry = (): void => {
@@ -45,11 +48,10 @@ export function LazyView<Props extends object>({
     setTry({ attempt: attempt + 1, Part: componentFor(load) });
   };
   const failure = <ErrorState error={new Error('This screen could not open.')} onRetry={retry} />;
+  const part = <Part {...props} />;
   return (
     <Boundary key={attempt} fallback={silent ? null : failure}>
-      <Suspense fallback={silent ? null : <Loading />}>
-        <Part {...props} />
-      </Suspense>
+      {grouped ? part : <Suspense fallback={silent ? null : <Loading />}>{part}</Suspense>}
     </Boundary>
   );
 }

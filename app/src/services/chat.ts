@@ -4,9 +4,9 @@ import {
   type ChatMessage,
   type ThreadRef,
 } from '@squash/core/chat/api';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useApiMutation, useApiPages, type ApiPages } from '../api/hooks';
+import { newId } from '../api/newId';
 import { usePollInterval, useSocketConnected, useSocketEvent } from '../api/socket';
 
 export interface Chat {
@@ -50,7 +50,7 @@ export function useChat(endpoints: ChatEndpoints, { kind, threadId }: ThreadRef)
   const post = useApiMutation(endpoints.send, { refresh: [], onSuccess: add });
   const unconfirmed = useRef<{ id: string; text: string }>(undefined);
   async function send(text: string): Promise<void> {
-    if (unconfirmed.current?.text !== text) unconfirmed.current = { id: randomUUID(), text };
+    if (unconfirmed.current?.text !== text) unconfirmed.current = { id: newId(), text };
     await post.mutateAsync({ params, body: unconfirmed.current });
     unconfirmed.current = undefined;
   }

@@ -77,7 +77,11 @@ export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as c
 
 export const HEADER_HEIGHT = 56;
 
-export const fonts = { mono: 'IBMPlexMono_600SemiBold' } as const;
+export const fonts = {
+  mono: 'IBMPlexMono_600SemiBold',
+  /** What text gets by default in a browser, for the browser's own controls. */
+  browser: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+} as const;
 
 export const typography = {
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

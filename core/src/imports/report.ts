@@ -1,3 +1,4 @@
+import { counted } from '../wording/counted';
 import type { FactChange, ImportReport } from './api';
 import { MAX_LISTED_ROWS } from './limits';
 
@@ -52,9 +53,6 @@ export const reportSections = (report: ImportReport): ReportSection[] =>
       explanation: explanation + (count > lines.length ? cut : ''),
     };
   }).filter(({ count }) => count > 0);
-
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "8 new, 1 changed, 0 unchanged, 1 problem, 2 warnings" */
 export const reportTotals = (report: ImportReport): string =>

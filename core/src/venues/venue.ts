@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countryCode, optionalText, requiredText, uuid } from '../api/fields';
 import { countryName } from '../places/countries';
+import { counted } from '../wording/counted';
 
 export const CLUB_TYPES = ['club', 'society', 'school', 'academy', 'public'] as const;
 export const clubType = z.enum(CLUB_TYPES, `Choose a type: ${CLUB_TYPES.join(', ')}`);
@@ -75,8 +76,7 @@ export const VENUE_FACT_LABELS: Record<keyof VenueFacts, string> = {
   licence: 'Licence',
 };
 
-export const venueCount = (count: number): string =>
-  count === 1 ? '1 venue' : `${count.toLocaleString('en')} venues`;
+export const venueCount = (count: number): string => counted(count, 'venue');
 
 /** "Pune, India". */
 export const venuePlace = ({ city, countryCode }: Pick<Club, 'city' | 'countryCode'>): string =>

@@ -1,35 +1,30 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { MAX_MESSAGE_LENGTH } from '@squash/core/chat/api';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { messageOf } from '../../api/ApiError';
-import { useAppNavigation } from '../../navigation/navigate';
 import { Button } from '../Button';
 import { confirm } from '../confirm';
 import { Row } from '../layout';
 import { ErrorText } from '../states';
 import { TextBox } from '../TextBox';
-import { useUnloadWarning } from '../useUnloadWarning';
+import { useLeaveGuard } from '../useLeaveGuard';
 
 /** The text stays in the box until the server has it. */
 export function Composer({ onSend }: { onSend: (text: string) => Promise<void> }): ReactNode {
-  const navigation = useAppNavigation();
   const [text, setText] = useState('');
   const [sending, setSending] = useState(false);
   const [failure, setFailure] = useState<string>();
   const written = text.trim() !== '';
 
-  useUnloadWarning(written);
-  usePreventRemove(written, async ({ data }) => {
-    const leave = await confirm({
+  useLeaveGuard(written, () =>
+    confirm({
       title: 'Discard your message?',
       message: 'It has not been sent.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep writing',
       destructive: true,
-    });
-    if (leave) navigation.dispatch(data.action);
-  });
+    }),
+  );
 
   async function send(): Promise<void> {
     setSending(true);

@@ -40,14 +40,15 @@ export function CitySheet({ country, city, onPick, onClose }: CitySheetProps): R
   );
 }
 
-/** Holds a city's name. */
+/** Holds a city's name, or null once an optional one is cleared. */
 export function CityField<Values extends FieldValues>({
   control,
   name,
   label,
   hint,
   country,
-}: FieldProps<Values> & { country: string | undefined }): ReactNode {
+  optional,
+}: FieldProps<Values> & { country: string | undefined; optional?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const [open, setOpen] = useState(false);
   return (
@@ -58,6 +59,7 @@ export function CityField<Values extends FieldValues>({
         placeholder="Choose a city"
         invalid={fieldState.invalid}
         onPress={() => setOpen(true)}
+        onClear={optional ? () => field.onChange(null) : undefined}
       />
       {open && (
         <CitySheet

@@ -3,8 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useSession } from '../../context/session';
 import { useClubChoices } from '../../services/venues';
-import { IconButton } from '../IconButton';
-import { Column, Row } from '../layout';
 import { OptionSheet } from '../OptionSheet';
 import { useSettled } from '../useSettled';
 import { Chooser, Field } from './Field';
@@ -72,20 +70,14 @@ export function ClubField<Values extends FieldValues>({
   const chosen = [picked, initial, ...homeClubs].find((club) => club && club.id === field.value);
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Row>
-        <Column grow>
-          <Chooser
-            label={label}
-            text={chosen?.name}
-            placeholder="Choose a club"
-            invalid={fieldState.invalid}
-            onPress={() => setOpen(true)}
-          />
-        </Column>
-        {optional && chosen && (
-          <IconButton icon="close" label={`Clear ${label}`} onPress={() => field.onChange(null)} />
-        )}
-      </Row>
+      <Chooser
+        label={label}
+        text={chosen?.name}
+        placeholder="Choose a club"
+        invalid={fieldState.invalid}
+        onPress={() => setOpen(true)}
+        onClear={optional ? () => field.onChange(null) : undefined}
+      />
       {open && (
         <ClubSheet
           title={label}

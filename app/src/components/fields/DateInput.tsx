@@ -1,18 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Surface } from '../../theme/surface';
 import { colors } from '../../theme/theme';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { Column, Row } from '../layout';
 import { Sheet } from '../Sheet';
-import { toDateValue, type DateInputProps } from './dateValue';
+import { dateInWords, toDateValue, type DateInputProps } from './dateValue';
 import { Chooser } from './Field';
-
-const PATTERNS = { date: 'EEE d MMM yyyy', datetime: 'EEE d MMM yyyy, HH:mm' };
 
 export function DateInput({ label, mode, value, onChange, invalid }: DateInputProps): ReactNode {
   const [draft, setDraft] = useState<Date | null>(null);
@@ -36,20 +31,16 @@ export function DateInput({ label, mode, value, onChange, invalid }: DateInputPr
   }
 
   return (
-    <Row>
-      <Column grow>
-        <Chooser
-          label={label}
-          text={value && format(parseISO(value), PATTERNS[mode])}
-          placeholder="Choose a date"
-          icon="calendar-outline"
-          invalid={invalid}
-          onPress={open}
-        />
-      </Column>
-      {value ? (
-        <IconButton icon="close" label={`Clear ${label}`} onPress={() => onChange(null)} />
-      ) : null}
+    <>
+      <Chooser
+        label={label}
+        text={value && dateInWords(value, mode)}
+        placeholder="Choose a date"
+        icon="calendar-outline"
+        invalid={invalid}
+        onPress={open}
+        onClear={() => onChange(null)}
+      />
       {draft && (
         <Surface value="light">
           <Sheet title={label} onClose={() => setDraft(null)}>
@@ -71,6 +62,6 @@ export function DateInput({ label, mode, value, onChange, invalid }: DateInputPr
           </Sheet>
         </Surface>
       )}
-    </Row>
+    </>
   );
 }

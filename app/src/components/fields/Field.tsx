@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/theme';
 import { Icon, type IconName } from '../Icon';
-import { Column } from '../layout';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../layout';
 import { ErrorText } from '../states';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -41,6 +42,8 @@ interface ChooserProps {
   onPress: () => void;
   icon?: IconName;
   invalid?: boolean;
+  /** Offers to clear the choice, while there is one. */
+  onClear?: () => void;
 }
 
 /** Looks like an input, and opens a sheet or a picker. */
@@ -51,23 +54,35 @@ export function Chooser({
   onPress,
   icon = 'chevron-down',
   invalid,
+  onClear,
 }: ChooserProps): ReactNode {
   return (
-    <Tappable
-      aria-label={`${label}: ${text || placeholder}`}
-      onPress={() => onPress()}
-      style={[useInputLook(invalid), styles.chooser]}
-    >
-      <Text tone={text ? 'text' : 'quiet'} style={styles.text}>
-        {text || placeholder}
-      </Text>
-      <Icon name={icon} size={18} />
-    </Tappable>
+    <Row>
+      <Tappable
+        aria-label={`${label}: ${text || placeholder}`}
+        onPress={() => onPress()}
+        style={[useInputLook(invalid), styles.chooser]}
+      >
+        <Text tone={text ? 'text' : 'quiet'} style={styles.text}>
+          {text || placeholder}
+        </Text>
+        <Icon name={icon} size={18} />
+      </Tappable>
+      {onClear && text ? (
+        <IconButton icon="close" label={`Clear ${label}`} onPress={onClear} />
+      ) : null}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   label: { fontSize: 14 },
-  chooser: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  chooser: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
   text: { flex: 1, fontSize: 16 },
 });

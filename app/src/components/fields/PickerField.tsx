@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme/surface';
-import { colors } from '../../theme/theme';
+import { colors, fonts, space } from '../../theme/theme';
+import { Icon } from '../Icon';
 import type { Option } from '../option';
 import { useInputLook } from '../TextBox';
 import { Field } from './Field';
@@ -42,6 +43,11 @@ export function PickerField<Values extends FieldValues>({
             <Picker.Item key={choice.value} label={choice.label} value={`${choice.value ?? ''}`} />
           ))}
         </Picker>
+        {Platform.OS === 'web' && (
+          <View style={styles.arrow}>
+            <Icon name="chevron-down" size={18} />
+          </View>
+        )}
       </View>
     </Field>
   );
@@ -49,8 +55,16 @@ export function PickerField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   picker: Platform.select({
-    web: { height: 46, borderWidth: 0, fontSize: 16, backgroundColor: colors.clear },
+    web: {
+      height: 46,
+      borderWidth: 0,
+      fontSize: 16,
+      fontFamily: fonts.browser,
+      backgroundColor: colors.clear,
+      appearance: 'none',
+    },
     default: {},
   }),
+  arrow: { position: 'absolute', top: 14, right: space.md, pointerEvents: 'none' },
   wheel: { height: 120, fontSize: 16 },
 });

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { fonts } from '../../theme/theme';
 import { Chips } from '../Chips';
 import { Row } from '../layout';
+import { MATCH_LENGTHS } from '../matchLengths';
 import { optionsFrom } from '../option';
 import { ErrorText } from '../states';
 import { Text } from '../Text';
@@ -15,7 +16,6 @@ import { Field } from './Field';
 import type { FieldProps } from './form';
 
 const ENDINGS = optionsFrom({ played: 'Played out', retired: 'Retirement', walkover: 'Walkover' });
-const LENGTHS = ([5, 3] as const).map((value) => ({ value, label: `Best of ${value}` }));
 const COLUMNS = { A: 'a', B: 'b' } as const;
 
 interface ResultFieldProps<Values extends FieldValues> extends Omit<
@@ -52,7 +52,7 @@ export function ResultField<Values extends FieldValues>({
           <Chips
             wrap
             label="Format"
-            options={LENGTHS}
+            options={MATCH_LENGTHS}
             value={draft.bestOf}
             onChange={(bestOf) => change({ bestOf })}
           />

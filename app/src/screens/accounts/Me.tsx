@@ -30,6 +30,11 @@ export default function Me({ navigation }: TabProps<'Me'>): ReactNode {
         <Pill label={LEVEL_LABELS[user.level]} />
         {user.under18 && <Pill label="Under 18" />}
       </ProfileBanner>
+      <Button
+        label="Edit profile"
+        icon="create-outline"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
       <Card>
         <Fact label="Home clubs" value={clubs || 'None chosen'} />
         <Fact label="Categories" value={categories || 'None chosen'} />
@@ -40,11 +45,6 @@ export default function Me({ navigation }: TabProps<'Me'>): ReactNode {
         <Fact label="E-mail address" value={user.email} />
       </Card>
       {user.federationVerified && <VerifiedRecord player={user} />}
-      <Button
-        label="Edit profile"
-        icon="create-outline"
-        onPress={() => navigation.navigate('EditProfile')}
-      />
       <MenuRows entries={menu} />
       <SignOutButton />
     </Page>

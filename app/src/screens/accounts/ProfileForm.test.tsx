@@ -4,7 +4,7 @@ import { placesApi } from '@squash/core/places/api';
 import { venuesApi } from '@squash/core/venues/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, refusal } from '../../testing/fakeApi';
-import { aUser, renderApp } from '../../testing/render';
+import { aUser, renderApp, settled } from '../../testing/render';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///IMG_1.HEIC', width: 4032 }] }),
@@ -49,6 +49,7 @@ test('a new player needs a name and a city, may type an unlisted town, and lands
 
   expect(await screen.findByText('Kamshet · rating 1,500')).toBeOnTheScreen();
   expect(saved()).toMatchObject([{ name: 'Nandini Joshi', city: 'Kamshet', under18: true }]);
+  await settled();
 });
 
 test('a fourth home club is refused until another is dropped', async () => {
@@ -72,6 +73,7 @@ test('a fourth home club is refused until another is dropped', async () => {
   await press('Done');
   await press('Save profile');
   await screen.findByText('Profile saved');
+  await settled();
   expect(saved()[0].homeClubIds).toEqual(clubs.slice(1).map(({ id }) => id));
 });
 
@@ -89,6 +91,7 @@ test('a HEIC photo is sent as a JPEG, and can be sent again after a failure', as
   await press('Save profile');
 
   await waitFor(() => expect(saved()).toMatchObject([{ photoUrl: url }]));
+  await settled();
   expect(append).toHaveBeenLastCalledWith(
     'file',
     expect.objectContaining({ uri: 'file:///converted.jpeg', type: 'image/jpeg' }),

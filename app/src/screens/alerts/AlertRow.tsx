@@ -1,6 +1,6 @@
 import { ALERT_TITLES, type Alert, type AlertKind } from '@squash/core/alerts/api';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
+import { deviceTime } from '../../components/deviceTime';
 import type { IconName } from '../../components/Icon';
 import { keepScoresWhole } from '../../components/keepScoresWhole';
 import { ListRow } from '../../components/ListRow';
@@ -44,7 +44,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
       <Text>{keepScoresWhole(alert.text)}</Text>
       <Text variant="small" tone={alert.read ? 'quiet' : 'accent'}>
         {alert.read ? '' : 'New · '}
-        {format(alert.createdAt, 'EEE d MMM, HH:mm')}
+        {deviceTime(alert.createdAt)}
       </Text>
     </ListRow>
   );

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { confirm } from '../../components/confirm';
 import { PlayerSheet } from '../../components/fields/PlayerField';
+import { MATCH_LENGTHS } from '../../components/matchLengths';
 import { ErrorText } from '../../components/states';
 import { Text } from '../../components/Text';
 import { showError } from '../../components/toast';
@@ -14,8 +15,6 @@ import { useAppNavigation } from '../../navigation/navigate';
 import { useEntries } from '../../services/draws';
 import { useInvite, useMakeDraw, useRemoveDraw } from '../../services/drawsOrganiser';
 import { usePlayChoices } from './playChoices';
-
-const LENGTHS = ([5, 3] as const).map((value) => ({ value, label: `Best of ${value}` }));
 
 type CategoryDeskProps = PlayOverview['categories'][number] & { id: string };
 
@@ -59,7 +58,7 @@ function BeforeTheDraw({ id, category, entries }: CategoryDeskProps): ReactNode 
         label="Invite players"
         onPress={() => setInviting(true)}
       />
-      <Chips wrap label="Format" options={LENGTHS} value={bestOf} onChange={setBestOf} />
+      <Chips wrap label="Format" options={MATCH_LENGTHS} value={bestOf} onChange={setBestOf} />
       <Button
         label="Make the draw"
         disabled={entries < 2}

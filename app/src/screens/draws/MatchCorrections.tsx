@@ -1,4 +1,5 @@
 import type { DrawMatchDetail } from '@squash/core/draws/api';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
@@ -10,7 +11,7 @@ import { useClearResult, useEnterResult } from '../../services/drawsOrganiser';
 export const laterMatchesText = ({ laterMatches }: DrawMatchDetail): string =>
   laterMatches === 0
     ? ''
-    : `The score of ${laterMatches} later ${laterMatches === 1 ? 'match' : 'matches'} will be cleared.`;
+    : `The score of ${counted(laterMatches, 'later match', 'later matches')} will be cleared.`;
 
 /** What staff and the organiser can do to one match. */
 export function MatchCorrections({ match }: { match: DrawMatchDetail }): ReactNode {

@@ -4,7 +4,7 @@ import { opponentOf } from '@squash/core/scoring/format';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/layout';
-import { StaleNote } from '../../components/states';
+import { RetryLine, StaleNote } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/navigate';
 import { useNextMatches } from '../../services/draws';
@@ -55,6 +55,8 @@ export default function NextMatches(): ReactNode {
   const query = useNextMatches();
   const { now } = useSeason();
   const matches = query.data?.items.filter(({ endsAt }) => Date.parse(endsAt) > now) ?? [];
+  if (query.error && !query.data)
+    return <RetryLine problem="Could not load your next match" onRetry={query.refetch} />;
   if (matches.length === 0) return null;
   return (
     <>

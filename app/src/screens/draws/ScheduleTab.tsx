@@ -1,5 +1,6 @@
 import type { PlaySession } from '@squash/core/draws/api';
 import { dayText, stageText } from '@squash/core/draws/wording';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -11,7 +12,7 @@ import { UnderHeading } from './UnderHeading';
 
 function sessionText({ firstTime, lastTime, matches, finished }: PlaySession): string {
   const times = firstTime === lastTime ? firstTime : `${firstTime} to ${lastTime}`;
-  const count = matches === 1 ? '1 match' : `${matches} matches`;
+  const count = counted(matches, 'match', 'matches');
   const progress = finished === matches ? 'finished' : finished > 0 && `${finished} finished`;
   return [times, count, progress].filter(Boolean).join(' · ');
 }

@@ -2,8 +2,7 @@ import type { DrawMatchDetail } from '@squash/core/draws/api';
 import { namesOf, stageText } from '@squash/core/draws/wording';
 import type { ComponentType, FunctionComponent, ReactNode } from 'react';
 import { Fact } from '../../components/Fact';
-import { Page } from '../../components/Page';
-import { ErrorState, Skeleton } from '../../components/states';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useDrawMatch } from '../../services/draws';
 
 export interface MatchFormProps {
@@ -20,12 +19,11 @@ export function matchForm(
   Form: ComponentType<MatchFormProps>,
 ): FunctionComponent<{ route: { params: { id: string } } }> {
   return function MatchForm({ route }): ReactNode {
-    const { data, error, refetch, isFetching, isFetchedAfterMount } = useDrawMatch(route.params.id);
-    if (data && (isFetchedAfterMount || !isFetching)) return <Form match={data} />;
+    const query = useDrawMatch(route.params.id);
     return (
-      <Page surface="light">
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
-      </Page>
+      <WhenLoaded fresh={query.isFetching} surface="light" query={query}>
+        {(match) => <Form match={match} />}
+      </WhenLoaded>
     );
   };
 }

@@ -5,7 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Page } from '../../components/Page';
-import { ErrorState, Skeleton, type EmptyStateProps } from '../../components/states';
+import { Pending, type EmptyStateProps } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/navigate';
 import { usePlayOverview } from '../../services/draws';
@@ -28,12 +28,13 @@ export const NO_DRAW: EmptyStateProps = {
 export function playTab(Body: ComponentType<PlayTabProps>): ComponentType<TournamentTabProps> {
   return function PlayTab({ tournament, header }: TournamentTabProps): ReactNode {
     const navigation = useAppNavigation();
-    const { data: overview, error, refetch } = usePlayOverview(tournament.id);
+    const query = usePlayOverview(tournament.id);
+    const overview = query.data;
     if (!overview) {
       return (
         <Page>
           {header}
-          {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+          <Pending query={query} />
         </Page>
       );
     }

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { refreshQueries } from '../../api/queryClient';
 import { Button } from '../../components/Button';
 import { HeadlineCard } from '../../components/Card';
 import { Column } from '../../components/layout';
 import { Page } from '../../components/Page';
+import { Skeleton } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/session';
 import { mayOpen } from '../../navigation/access';
@@ -40,10 +41,12 @@ export default function Home(): ReactNode {
     <Page onRefresh={refreshQueries}>
       <Greeting />
       {!user?.complete && <Invitation signedIn={user !== null} />}
-      {homeSections.map(
-        ({ access, load }, index) =>
-          mayOpen(access, user) && <LazyView key={index} load={load} props={{}} silent />,
-      )}
+      <Suspense fallback={<Skeleton rows={2} />}>
+        {homeSections.map(
+          ({ access, load }, index) =>
+            mayOpen(access, user) && <LazyView key={index} load={load} props={{}} grouped />,
+        )}
+      </Suspense>
       <Shortcuts />
     </Page>
   );

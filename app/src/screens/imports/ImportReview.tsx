@@ -1,10 +1,6 @@
 import { IMPORT_KIND_FACTS } from '@squash/core/imports/kinds';
-import {
-  counted,
-  reportSections,
-  reportTotals,
-  type SectionName,
-} from '@squash/core/imports/report';
+import { reportSections, reportTotals, type SectionName } from '@squash/core/imports/report';
+import { counted } from '@squash/core/wording/counted';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useStore } from '../../api/store';

@@ -11,9 +11,8 @@ import { useZodForm } from '../../components/fields/form';
 import { TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
 import { optionsFrom } from '../../components/option';
-import { Page } from '../../components/Page';
-import { Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { previewImport, useImportKinds } from '../../services/imports';
@@ -118,14 +117,11 @@ function ImportForm({ offered, preset }: ImportFormProps): ReactNode {
 export default function SpreadsheetImport({ route }: ScreenProps<'SpreadsheetImport'>): ReactNode {
   const kinds = useImportKinds();
   const { params } = route;
-  if (kinds.data) {
-    const key = `${params?.kind}/${params?.tournamentId}`;
-    return <ImportForm key={key} offered={kinds.data.items} preset={params} />;
-  }
+  const key = `${params?.kind}/${params?.tournamentId}`;
   return (
-    <Page surface="light">
-      <Loaded query={kinds}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded surface="light" query={kinds}>
+      {({ items }) => <ImportForm key={key} offered={items} preset={params} />}
+    </WhenLoaded>
   );
 }
 

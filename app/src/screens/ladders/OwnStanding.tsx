@@ -60,13 +60,13 @@ export function OwnStanding({ ladder, onChoose }: OwnStandingProps): ReactNode {
           <Text variant="label" tone="accent">
             Challenge next
           </Text>
-          <Row wrap gap="xs">
+          <Row wrap style={styles.targets}>
             {targets.map((place) => (
               <Chip
                 key={place.position}
                 selected
                 role="button"
-                aria-label={`Challenge ${place.player?.name}, position ${place.position}`}
+                aria-label={`Challenge ${place.position} · ${place.player?.name}`}
                 label={`${place.position} · ${place.player?.name}`}
                 onPress={() => onChoose(place)}
               />
@@ -100,4 +100,4 @@ export function OwnStanding({ ladder, onChoose }: OwnStandingProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ flush: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ targets: { rowGap: 0 }, flush: { paddingHorizontal: 0 } });

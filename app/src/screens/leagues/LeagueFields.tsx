@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { NumberField, TextField } from '../../components/fields/TextField';
-
-const LENGTHS = [5, 3].map((value) => ({ value, label: `Best of ${value}` }));
+import { MATCH_LENGTHS } from '../../components/matchLengths';
 
 interface LeagueFieldsProps {
   control: Control<LeagueSettings, unknown, FieldValues>;
@@ -34,7 +33,7 @@ export function LeagueFields({ control, formatFixed }: LeagueFieldsProps): React
             control={control}
             name="bestOf"
             label="Length of a rubber"
-            options={LENGTHS}
+            options={MATCH_LENGTHS}
           />
         </>
       )}

@@ -1,5 +1,6 @@
 import type { LeagueOverview } from '@squash/core/leagues/api';
 import { KNOCKOUT_NAMES, KNOCKOUTS, PHASE_LABELS } from '@squash/core/leagues/league';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeadlineCard } from '../../components/Card';
@@ -8,7 +9,7 @@ import { Row } from '../../components/layout';
 import { Pill, SampleTag } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { colors, radius, space } from '../../theme/theme';
-import { counted, formatText } from './leagueWording';
+import { formatText } from './leagueWording';
 
 export function LeagueHeadline({ league }: { league: LeagueOverview }): ReactNode {
   const { played, total } = league.progress;

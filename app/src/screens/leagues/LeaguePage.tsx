@@ -6,6 +6,7 @@ import { Row } from '../../components/layout';
 import { sharePath } from '../../components/links';
 import { optionsFrom } from '../../components/option';
 import { TabStrip } from '../../components/TabStrip';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useHeader } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useLeague, useLeagueUpdates, useViewer } from '../../services/leagues';
@@ -15,7 +16,6 @@ import { NextStepCard } from './NextStepCard';
 import { StandingsTab } from './StandingsTab';
 import { TeamsTab } from './TeamsTab';
 import { TiesTab } from './TiesTab';
-import { WhenLoaded } from './WhenLoaded';
 
 const TABS = optionsFrom({
   standings: 'Standings',

@@ -2,6 +2,7 @@ import { objectionTo } from '@squash/core/leagues/permissions';
 import type { TieSide } from '@squash/core/leagues/tally';
 import { lineUpCorrection, lineUpEntry, type TieDetail } from '@squash/core/leagues/tie';
 import { eligiblePlayers, lineUpProblem, topOfRoster } from '@squash/core/leagues/tieSheet';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -16,13 +17,13 @@ import { toggled } from '../../components/option';
 import { Pill } from '../../components/Pill';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useTie, useTieChange, useViewer } from '../../services/leagues';
 import { space } from '../../theme/theme';
-import { counted, nameIn, opponentsText } from './leagueWording';
+import { nameIn, opponentsText } from './leagueWording';
 import { useTieTime } from './useTieTime';
-import { WhenLoaded } from './WhenLoaded';
 
 function PlayerTicks({ tie, side }: { tie: TieDetail; side: TieSide }): ReactNode {
   const navigation = useAppNavigation();
@@ -110,7 +111,7 @@ function PlayerTicks({ tie, side }: { tie: TieDetail; side: TieSide }): ReactNod
 export default function LineUpForm({ route: { params } }: ScreenProps<'LineUpForm'>): ReactNode {
   const side = params.side === 'away' ? 'away' : 'home';
   return (
-    <WhenLoaded query={useTie(params.id)}>
+    <WhenLoaded surface="light" query={useTie(params.id)}>
       {(tie) => <PlayerTicks tie={tie} side={side} />}
     </WhenLoaded>
   );

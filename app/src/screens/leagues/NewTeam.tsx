@@ -1,10 +1,10 @@
 import type { LeagueOverview } from '@squash/core/leagues/api';
 import type { TeamEntry } from '@squash/core/leagues/league';
 import type { ReactNode } from 'react';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import type { ScreenProps } from '../../navigation/params';
 import { useLeague, useTeamChange } from '../../services/leagues';
 import { TeamForm } from './TeamForm';
-import { WhenLoaded } from './WhenLoaded';
 
 const smallestGroup = ({ groups }: LeagueOverview): number =>
   groups.reduce((least, next) => (next.standings.length < least.standings.length ? next : least))
@@ -20,7 +20,7 @@ export default function NewTeam({
     navigation.popTo('LeaguePage', params, { merge: true });
   }
   return (
-    <WhenLoaded query={useLeague(params.id)}>
+    <WhenLoaded surface="light" query={useLeague(params.id)}>
       {(league) => (
         <TeamForm
           league={league}

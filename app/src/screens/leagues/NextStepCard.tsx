@@ -19,7 +19,10 @@ export function NextStepCard({ step, onHome }: { step: NextStep; onHome?: boolea
   const { league, tie, advice } = step;
   const path = tie ? `/ties/${tie.id}` : `/leagues/${league.id}`;
   return (
-    <Card highlighted={tie !== null} onPress={tie || onHome ? () => openPath(path) : undefined}>
+    <Card
+      highlighted={tie !== null && !onHome}
+      onPress={tie || onHome ? () => openPath(path) : undefined}
+    >
       <Row wrap spread>
         <Text variant="label" tone="accent">
           {[onHome ? league.name : 'Next for you', tie?.title].filter(Boolean).join(' · ')}

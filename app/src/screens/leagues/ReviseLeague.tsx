@@ -5,12 +5,12 @@ import { Chooser, Field } from '../../components/fields/Field';
 import { useZodForm } from '../../components/fields/form';
 import { PlayerSheet } from '../../components/fields/PlayerField';
 import { FormPage } from '../../components/FormPage';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useLeague, useLeagueChange } from '../../services/leagues';
 import { ActionButton } from './ActionButton';
 import { LeagueFields } from './LeagueFields';
-import { WhenLoaded } from './WhenLoaded';
 
 function SettingsForm({ league }: { league: LeagueOverview }): ReactNode {
   const navigation = useAppNavigation();
@@ -73,7 +73,7 @@ function SettingsForm({ league }: { league: LeagueOverview }): ReactNode {
 
 export default function ReviseLeague({ route }: ScreenProps<'ReviseLeague'>): ReactNode {
   return (
-    <WhenLoaded query={useLeague(route.params.id)}>
+    <WhenLoaded surface="light" query={useLeague(route.params.id)}>
       {(league) => <SettingsForm league={league} />}
     </WhenLoaded>
   );

@@ -1,9 +1,9 @@
 import type { TeamEntry } from '@squash/core/leagues/league';
 import type { ReactNode } from 'react';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import type { ScreenProps } from '../../navigation/params';
 import { useTeam, useTeamChange } from '../../services/leagues';
 import { TeamForm } from './TeamForm';
-import { WhenLoaded } from './WhenLoaded';
 
 export default function ReviseTeam({
   route: { params },
@@ -15,7 +15,7 @@ export default function ReviseTeam({
     navigation.popTo('TeamPage', params);
   }
   return (
-    <WhenLoaded query={useTeam(params.id)}>
+    <WhenLoaded surface="light" query={useTeam(params.id)}>
       {(team) => <TeamForm league={team.league} start={team} onSave={save} />}
     </WhenLoaded>
   );

@@ -13,6 +13,7 @@ import { ResultField } from '../../components/fields/ResultField';
 import { FormPage } from '../../components/FormPage';
 import { Page } from '../../components/Page';
 import { EmptyState } from '../../components/states';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useTie, useTieChange, useViewer } from '../../services/leagues';
@@ -20,7 +21,6 @@ import { keepResult, useUnsentResults, type UnsentResult } from '../../services/
 import { ActionButton } from './ActionButton';
 import { nameIn, opponentsText } from './leagueWording';
 import { useTieTime } from './useTieTime';
-import { WhenLoaded } from './WhenLoaded';
 
 const rubberForm = z.object({ result: resultDraft });
 
@@ -113,7 +113,7 @@ function RubberEntry({ tie, rubberId }: { tie: TieDetail; rubberId: string }): R
 
 export default function RubberForm({ route: { params } }: ScreenProps<'RubberForm'>): ReactNode {
   return (
-    <WhenLoaded query={useTie(params.id)}>
+    <WhenLoaded surface="light" query={useTie(params.id)}>
       {(tie) => <RubberEntry tie={tie} rubberId={params.rubberId} />}
     </WhenLoaded>
   );

@@ -5,11 +5,11 @@ import { ClubField } from '../../components/fields/ClubField';
 import { DateField } from '../../components/fields/DateField';
 import { useZodForm } from '../../components/fields/form';
 import { FormPage } from '../../components/FormPage';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useTie, useTieChange } from '../../services/leagues';
 import { opponentsText } from './leagueWording';
-import { WhenLoaded } from './WhenLoaded';
 
 function TimeAndVenue({ tie }: { tie: TieDetail }): ReactNode {
   const navigation = useAppNavigation();
@@ -40,6 +40,8 @@ function TimeAndVenue({ tie }: { tie: TieDetail }): ReactNode {
 
 export default function ScheduleForm({ route }: ScreenProps<'ScheduleForm'>): ReactNode {
   return (
-    <WhenLoaded query={useTie(route.params.id)}>{(tie) => <TimeAndVenue tie={tie} />}</WhenLoaded>
+    <WhenLoaded surface="light" query={useTie(route.params.id)}>
+      {(tie) => <TimeAndVenue tie={tie} />}
+    </WhenLoaded>
   );
 }

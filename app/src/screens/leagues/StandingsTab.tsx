@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/layout';
 import { PagedList } from '../../components/PagedList';
+import { Spoken } from '../../components/Spoken';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/navigate';
@@ -64,11 +65,9 @@ function GroupTable({
           destinationOf(league, standings, row),
           id === league.myTeamId && 'Your team',
         ].filter(Boolean);
-        const figures = COLUMNS.map(({ spoken, value }) => `${spoken} ${value(row)}`);
         return (
           <Tappable
             key={id}
-            aria-label={[`${index + 1}. ${name}`, ...figures, ...note].join(', ')}
             onPress={() => navigation.navigate('TeamPage', { id })}
             style={styles.row}
           >
@@ -83,15 +82,16 @@ function GroupTable({
                 </Text>
               )}
             </Column>
-            {COLUMNS.map(({ heading, value }) => (
-              <Text
-                key={heading}
-                variant="mono"
-                tone={heading === 'Pts' ? 'text' : 'quiet'}
-                style={styles.cell}
-              >
-                {value(row)}
-              </Text>
+            {COLUMNS.map(({ heading, spoken, value }) => (
+              <Spoken key={heading} as={`${spoken} ${value(row)}`}>
+                <Text
+                  variant="mono"
+                  tone={heading === 'Pts' ? 'text' : 'quiet'}
+                  style={styles.cell}
+                >
+                  {value(row)}
+                </Text>
+              </Spoken>
             ))}
           </Tappable>
         );

@@ -9,12 +9,12 @@ import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { SampleTag } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { openPath, useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useLeagueTies, useTeam, useTeamChange, useViewer } from '../../services/leagues';
 import { ActionButton } from './ActionButton';
 import { TieCard } from './TieCard';
-import { WhenLoaded } from './WhenLoaded';
 
 function TeamActions({ team }: { team: TeamDetail }): ReactNode {
   const navigation = useAppNavigation();

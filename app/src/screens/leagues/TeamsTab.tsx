@@ -1,5 +1,6 @@
 import type { LeagueOverview } from '@squash/core/leagues/api';
 import { groupName, organises, setUpProblem } from '@squash/core/leagues/league';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/layout';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '../../navigation/navigate';
 import { useLeagueChange, useViewer } from '../../services/leagues';
 import { ActionButton } from './ActionButton';
 import type { LeagueTabProps } from './leagueTab';
-import { counted } from './leagueWording';
 
 function SetUpActions({ league }: { league: LeagueOverview }): ReactNode {
   const navigation = useAppNavigation();

@@ -1,9 +1,7 @@
 import type { LeagueSettings } from '@squash/core/leagues/league';
 import type { TieDetail, TieSummary } from '@squash/core/leagues/tie';
+import { counted } from '@squash/core/wording/counted';
 import { deviceTime } from '../../components/deviceTime';
-
-export const counted = (count: number, thing: string): string =>
-  `${count} ${thing}${count === 1 ? '' : 's'}`;
 
 export const formatText = ({ rubbersPerTie, bestOf }: LeagueSettings): string =>
   `${counted(rubbersPerTie, 'rubber')} a tie, best of ${bestOf}`;

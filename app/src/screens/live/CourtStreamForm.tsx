@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useZodForm } from '../../components/fields/form';
 import { blankAsNull, TextField } from '../../components/fields/TextField';
 import { FormPage } from '../../components/FormPage';
-import { Page } from '../../components/Page';
-import { Loaded } from '../../components/states';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation, useHeader } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useLiveSetUp, useSetStream } from '../../services/liveSetUp';
@@ -47,13 +46,15 @@ export default function CourtStreamForm({ route }: ScreenProps<'CourtStreamForm'
   const { tournamentId, court } = route.params;
   const setUp = useLiveSetUp(tournamentId);
   useHeader({ title: courtText(court) });
-  if (!setUp.data) {
-    return (
-      <Page surface="light">
-        <Loaded query={setUp}>{() => null}</Loaded>
-      </Page>
-    );
-  }
-  const streamUrl = setUp.data.courts.find((one) => one.court === court)?.streamUrl ?? null;
-  return <StreamFields tournamentId={tournamentId} court={court} streamUrl={streamUrl} />;
+  return (
+    <WhenLoaded surface="light" query={setUp}>
+      {({ courts }) => (
+        <StreamFields
+          tournamentId={tournamentId}
+          court={court}
+          streamUrl={courts.find((one) => one.court === court)?.streamUrl ?? null}
+        />
+      )}
+    </WhenLoaded>
+  );
 }

@@ -55,7 +55,12 @@ export default function LiveSetUp({ route, navigation }: ScreenProps<'LiveSetUp'
   const [choosing, setChoosing] = useState(false);
   return (
     <Page>
-      <Field label="Tournament">
+      <Field
+        label="Tournament"
+        hint={
+          tournamentId ? undefined : 'Choose one to set up its Squore feed and livestream links.'
+        }
+      >
         <Chooser
           label="Tournament"
           text={tournament.data?.name}

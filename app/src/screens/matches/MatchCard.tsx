@@ -17,10 +17,7 @@ export function MatchCard({ match }: { match: Match }): ReactNode {
   const own = sideOf(match, useUser().id);
   const scores = gamesText(match);
   return (
-    <Card
-      highlighted={match.can.confirm}
-      onPress={() => navigation.push('MatchPage', { id: match.id })}
-    >
+    <Card onPress={() => navigation.push('MatchPage', { id: match.id })}>
       <Text variant="strong">{keepScoresWhole(resultHeadline(match, playerNamesOf(match)))}</Text>
       {scores ? <Text variant="mono">{keepScoresWhole(scores)}</Text> : null}
       <Text variant="small" tone="quiet">

@@ -4,7 +4,6 @@ import { PlayerSheet } from '../../components/fields/PlayerField';
 import { Row } from '../../components/layout';
 import { PagedList } from '../../components/PagedList';
 import { useUser } from '../../context/session';
-import { openTab } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useMatchHistory } from '../../services/matches';
 import { MatchCard } from './MatchCard';
@@ -18,17 +17,16 @@ export default function MatchHistory({ navigation }: ScreenProps<'MatchHistory'>
       <PagedList
         query={history}
         renderItem={(match) => <MatchCard match={match} />}
-        header={
+        footer={
           <Row>
-            <Button grow label="Record match" onPress={() => navigation.navigate('RecordMatch')} />
             <Button grow kind="raised" label="Head-to-head" onPress={() => setChoosing(true)} />
+            <Button grow label="Record match" onPress={() => navigation.navigate('RecordMatch')} />
           </Row>
         }
         empty={{
           icon: 'time-outline',
           title: 'No matches recorded',
-          message: 'Record a match that you played, or mark the next one point by point.',
-          action: { label: 'Open the console', onPress: () => openTab('Score') },
+          message: 'Record a match that you played, or mark the next one on the Score tab.',
         }}
       />
       {choosing && (

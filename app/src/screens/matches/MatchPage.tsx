@@ -1,16 +1,14 @@
 import { playerNamesOf, type Match } from '@squash/core/matches/match';
 import { gamesText, resultHeadline } from '@squash/core/scoring/resultText';
 import { fullDay } from '@squash/core/tournaments/days';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { HeadlineCard } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { keepScoresWhole } from '../../components/keepScoresWhole';
-import { sharePath } from '../../components/links';
 import { Page } from '../../components/Page';
 import { Pill } from '../../components/Pill';
 import { Loaded } from '../../components/states';
 import { Text } from '../../components/Text';
-import { useHeader } from '../../navigation/navigate';
+import { useShareButton } from '../../components/useShareButton';
 import type { ScreenProps } from '../../navigation/params';
 import { reloadMatch, useWatchedMatch } from '../../services/matches';
 import { useNow } from '../scoring/useNow';
@@ -50,18 +48,7 @@ function Headline({ match, lastEventAt }: { match: Match; lastEventAt?: string }
 export default function MatchPage({ route }: ScreenProps<'MatchPage'>): ReactNode {
   const { id } = route.params;
   const { match: query, log } = useWatchedMatch(id);
-  useHeader({
-    right: useMemo(
-      () => (
-        <IconButton
-          icon="share-social-outline"
-          label="Share"
-          onPress={() => sharePath('Squash match', `/matches/${id}`)}
-        />
-      ),
-      [id],
-    ),
-  });
+  useShareButton(query.data && 'Squash match', `/matches/${id}`);
   return (
     <Page onRefresh={reloadMatch}>
       <Loaded query={query}>

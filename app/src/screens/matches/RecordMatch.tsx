@@ -2,9 +2,9 @@ import { matchEntry } from '@squash/core/matches/api';
 import { ANSWER_DAYS } from '@squash/core/matches/match';
 import { draftOf, resultDraft } from '@squash/core/matches/resultDraft';
 import { DEFAULT_FORMAT } from '@squash/core/scoring/format';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
+import { newId } from '../../api/newId';
 import { Fact } from '../../components/Fact';
 import { ClubField } from '../../components/fields/ClubField';
 import { DateField } from '../../components/fields/DateField';
@@ -28,7 +28,7 @@ export default function RecordMatch({ route, navigation }: ScreenProps<'RecordMa
   const given = useHeadToHead(opponentId).data?.opponent;
   const [picked, setPicked] = useState<typeof given>();
   const opponentName = (picked ?? given)?.name ?? 'Opponent';
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const form = useZodForm(entryForm, {
     opponentId: opponentId ?? '',
     date: toDateValue(new Date(), 'date'),

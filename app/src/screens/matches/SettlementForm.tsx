@@ -9,8 +9,7 @@ import { useZodForm } from '../../components/fields/form';
 import { ResultField } from '../../components/fields/ResultField';
 import { FormPage } from '../../components/FormPage';
 import { optionsFrom } from '../../components/option';
-import { Page } from '../../components/Page';
-import { Loaded } from '../../components/states';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useMatch, useSettleDispute } from '../../services/matches';
@@ -69,10 +68,9 @@ function Decision({ match }: { match: Match }): ReactNode {
 
 export default function SettlementForm({ route }: ScreenProps<'SettlementForm'>): ReactNode {
   const query = useMatch(route.params.id);
-  if (query.data) return <Decision match={query.data} />;
   return (
-    <Page surface="light">
-      <Loaded query={query}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded surface="light" query={query}>
+      {(match) => <Decision match={match} />}
+    </WhenLoaded>
   );
 }

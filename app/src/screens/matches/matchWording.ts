@@ -1,7 +1,7 @@
 import { ANSWER_DAYS, type Match } from '@squash/core/matches/match';
 import type { PlayerKey } from '@squash/core/scoring/format';
-import { dayWithWeekday, fullDay } from '@squash/core/tournaments/days';
-import { lightFormat } from 'date-fns/lightFormat';
+import { fullDay } from '@squash/core/tournaments/days';
+import { deviceTime } from '../../components/deviceTime';
 
 /** Which of the two a person is, or null for an onlooker. */
 export function sideOf(match: Match, userId: string): PlayerKey | null {
@@ -14,8 +14,7 @@ export const occasionOf = ({ date, fixture, venue }: Match): string =>
 
 function pendingNote(match: Match): string {
   if (!match.confirmBy) return 'It counts once the result is made final in its competition.';
-  const deadline = new Date(match.confirmBy);
-  const by = `${dayWithWeekday(lightFormat(deadline, 'yyyy-MM-dd'))}, ${lightFormat(deadline, 'HH:mm')}`;
+  const by = deviceTime(match.confirmBy);
   if (match.can.confirm) return `Confirm or dispute it by ${by}.`;
   if (match.lapsed) return `It was not confirmed within ${ANSWER_DAYS} days, so it does not count.`;
   const opponent = match.enteredBy === match.playerAId ? match.playerB : match.playerA;

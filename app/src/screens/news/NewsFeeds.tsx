@@ -1,4 +1,5 @@
 import { FEED_INTERVAL_MINUTES, type NewsFeed } from '@squash/core/news/api';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -40,8 +41,7 @@ function FeedCard({ feed }: { feed: NewsFeed }): ReactNode {
             tone={feed.lastError ? 'live' : 'good'}
           />
           <Text variant="small" tone="quiet">
-            {feed.storyCount} {feed.storyCount === 1 ? 'story' : 'stories'} · checked{' '}
-            {deviceTime(feed.checkedAt)}
+            {counted(feed.storyCount, 'story', 'stories')} · checked {deviceTime(feed.checkedAt)}
           </Text>
         </Row>
       )}

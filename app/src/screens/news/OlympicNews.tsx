@@ -8,7 +8,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
-import { deviceDate } from '../../components/deviceDate';
+import { deviceDate } from '../../components/deviceTime';
 import { Column, Row } from '../../components/layout';
 import { openLink } from '../../components/links';
 import { optionsFrom } from '../../components/option';

@@ -1,4 +1,5 @@
 import type { OpenGame } from '@squash/core/players/openGames';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,7 +12,6 @@ import { showError } from '../../components/toast';
 import { useUser } from '../../context/session';
 import { useGameAction } from '../../services/players';
 import { PlayerLink } from './PlayerLink';
-import { counted } from './wording';
 
 const BUTTONS = {
   join: { label: 'Join', kind: 'raised' },
@@ -55,7 +55,7 @@ export function OpenGameCard({ game }: { game: OpenGame }): ReactNode {
       <Text variant="strong">{game.club.name}</Text>
       <Row wrap>
         {game.status === 'open' ? (
-          <Pill tone="good" label={`${counted(game.spotsLeft, 'spot', 'spots')} left`} />
+          <Pill tone="good" label={`${counted(game.spotsLeft, 'spot')} left`} />
         ) : (
           <Pill tone="muted" label={game.status === 'filled' ? 'Filled' : 'Cancelled'} />
         )}

@@ -1,9 +1,9 @@
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
 import { openPath } from '../../navigation/navigate';
 import { useWaitingCounts } from '../../services/players';
-import { counted } from './wording';
 
 export default function WaitingRequests(): ReactNode {
   const { toAnswer = 0, unreadChats = 0 } = useWaitingCounts().data ?? {};
@@ -13,14 +13,14 @@ export default function WaitingRequests(): ReactNode {
       {toAnswer > 0 && (
         <ListRow
           icon="people-outline"
-          title={`${counted(toAnswer, 'request', 'requests')} to answer`}
+          title={`${counted(toAnswer, 'request')} to answer`}
           onPress={() => openPath('/requests')}
         />
       )}
       {unreadChats > 0 && (
         <ListRow
           icon="chatbubbles-outline"
-          title={counted(unreadChats, 'unread chat', 'unread chats')}
+          title={counted(unreadChats, 'unread chat')}
           onPress={() => openPath('/requests?box=accepted')}
         />
       )}

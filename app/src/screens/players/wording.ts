@@ -1,5 +1,4 @@
-export const counted = (count: number, one: string, many: string): string =>
-  `${count} ${count === 1 ? one : many}`;
+import { counted } from '@squash/core/wording/counted';
 
 export const activityText = (recentMatches: number): string =>
   `${counted(recentMatches, 'match', 'matches')} in 90 days`;

@@ -1,5 +1,6 @@
 import type { RankedPlayer } from '@squash/core/rankings/api';
 import { ratingText } from '@squash/core/rankings/rating';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/ListRow';
@@ -21,7 +22,7 @@ export function RankedRow({
   entry: RankedPlayer;
 }): ReactNode {
   const own = player.id === useUser().id;
-  const played = `${ratedMatches} rated ${ratedMatches === 1 ? 'match' : 'matches'}`;
+  const played = counted(ratedMatches, 'rated match', 'rated matches');
   return (
     <ListRow
       highlighted={own}

@@ -1,17 +1,14 @@
-import { PLAYER_KEYS, type MatchFormat } from '@squash/core/scoring/format';
+import { PLAYER_KEYS } from '@squash/core/scoring/format';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Fact } from '../../components/Fact';
+import { MATCH_LENGTHS } from '../../components/matchLengths';
 import { optionsFrom, type Option } from '../../components/option';
 import { Text } from '../../components/Text';
 import type { MatchSetUp } from '../../services/scoring/phoneMatch';
 import { PlayerFields } from './PlayerFields';
 
-const LENGTHS: Option<MatchFormat['bestOf']>[] = [
-  { value: 5, label: 'Best of 5' },
-  { value: 3, label: 'Best of 3' },
-];
 const NEXT_SERVERS = optionsFrom({ loser: 'Loser', winner: 'Winner (World Squash)' });
 
 interface ChoiceProps<Value extends string | number> {
@@ -47,7 +44,7 @@ export function MatchSetUpCard({ setUp, onChange }: MatchSetUpCardProps): ReactN
       />
       <Choice
         label="Games"
-        options={LENGTHS}
+        options={MATCH_LENGTHS}
         value={format.bestOf}
         onChange={(bestOf) => onChange({ format: { ...format, bestOf } })}
       />

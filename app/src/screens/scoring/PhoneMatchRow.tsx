@@ -1,7 +1,7 @@
 import { gamesText, resultHeadline } from '@squash/core/scoring/resultText';
-import { format } from 'date-fns/format';
 import { memo } from 'react';
 import { confirm } from '../../components/confirm';
+import { deviceTime } from '../../components/deviceTime';
 import { IconButton } from '../../components/IconButton';
 import { keepScoresWhole } from '../../components/keepScoresWhole';
 import { ListRow } from '../../components/ListRow';
@@ -34,11 +34,7 @@ export const PhoneMatchRow = memo(function PhoneMatchRow({ match }: { match: Pho
   const state = stateOf(match);
   const headline = resultHeadline(state, namesOf(match));
   const toDo = state.winner ? 'Tap to finalise' : 'Tap to resume';
-  const detail = [
-    format(match.createdAt, 'EEE d MMM, HH:mm'),
-    match.label,
-    !match.finalisedAt && toDo,
-  ];
+  const detail = [deviceTime(match.createdAt), match.label, !match.finalisedAt && toDo];
   const mayDiscard =
     !isDelivered(match) && (match.ownerId ?? circumstances.userId) === circumstances.userId;
   return (

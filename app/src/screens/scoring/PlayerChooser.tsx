@@ -9,7 +9,8 @@ import { Text } from '../../components/Text';
 import { SearchBox } from '../../components/TextBox';
 import { useSettled } from '../../components/useSettled';
 import { useSession } from '../../context/session';
-import { identityOf, useKnownPlayers, usePlayerSearch } from '../../services/scoring/knownPlayers';
+import { usePlayerSearch } from '../../services/matches';
+import { identityOf, useKnownPlayers } from '../../services/scoring/knownPlayers';
 import type { CourtPlayer } from '../../services/scoring/phoneMatch';
 
 /** Typing narrows the list, so it need never be longer. */

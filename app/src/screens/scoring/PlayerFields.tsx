@@ -37,7 +37,7 @@ export function PlayerFields({ players, onChange }: PlayerFieldsProps): ReactNod
       {PLAYER_KEYS.map((key) => (
         <Tappable
           key={key}
-          aria-label={`Choose player ${key}, now ${players[key].name}`}
+          aria-label={`Choose player ${key}, now ${players[key].name}. ${standingOf(players[key])}`}
           onPress={() => setChoosing(key)}
           style={[look, styles.field]}
         >

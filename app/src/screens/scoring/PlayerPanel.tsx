@@ -90,7 +90,6 @@ export const PlayerPanel = memo(function PlayerPanel(props: PlayerPanelProps) {
   const shown = (over && state.games.at(-1)) || state.score;
   const points = scoreOf(shown, player);
   const games = scoreOf(state.gamesWon, player);
-  const standing = `${points} points, ${games} games${serving ? ', serving' : ''}`;
   const caption = serving ? 'Serving · tap for point' : 'Tap for point';
 
   let foot: ReactNode = null;
@@ -108,6 +107,7 @@ export const PlayerPanel = memo(function PlayerPanel(props: PlayerPanelProps) {
         label="Give serve"
         aria-label={`Give serve to ${name}`}
         onPress={() => onMark({ outcome: 'serve', server: player })}
+        style={styles.giveServe}
       />
     );
   }
@@ -115,7 +115,7 @@ export const PlayerPanel = memo(function PlayerPanel(props: PlayerPanelProps) {
   return (
     <View style={[styles.panel, (serving || state.winner === player) && styles.lit]}>
       <Tappable
-        aria-label={`Point ${player}, ${name}: ${standing}`}
+        aria-label={`Point ${player}, ${name}: ${points}. ${caption}. Games won: ${games}`}
         disabled={over}
         onPress={() => onMark({ outcome: `point${player}` })}
         style={[styles.target, !foot && styles.overFoot]}
@@ -161,6 +161,7 @@ const styles = StyleSheet.create({
   },
   overFoot: { paddingBottom: FOOT_HEIGHT },
   foot: { height: FOOT_HEIGHT, justifyContent: 'center', paddingHorizontal: 10 },
+  giveServe: { paddingHorizontal: 0 },
   centred: { textAlign: 'center' },
   dots: { flexDirection: 'row', gap: 6 },
   dot: { width: 12, height: 12, borderRadius: 6, borderWidth: 1.5, borderColor: colors.accent },

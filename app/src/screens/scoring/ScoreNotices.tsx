@@ -1,3 +1,4 @@
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { useOnline } from '../../api/online';
 import { Button } from '../../components/Button';
@@ -9,7 +10,7 @@ import { useLoadStatus, useUnreadableCount } from '../../services/scoring/hooks'
 import { matchStore } from '../../services/scoring/phone';
 import type { PhoneMatch } from '../../services/scoring/phoneMatch';
 
-const matchesText = (count: number): string => `${count} ${count === 1 ? 'match' : 'matches'}`;
+const matchesText = (count: number): string => counted(count, 'match', 'matches');
 
 /** What stands between this phone's matches and the server. */
 export function ScoreNotices({ matches }: { matches: readonly PhoneMatch[] }): ReactNode {

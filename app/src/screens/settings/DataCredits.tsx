@@ -1,3 +1,4 @@
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/layout';
 import { openLink } from '../../components/links';
@@ -48,7 +49,7 @@ export default function DataCredits(): ReactNode {
         <ListRow
           icon="location-outline"
           title={source}
-          detail={`${venues} ${venues === 1 ? 'venue' : 'venues'} · ${licence ?? 'licence not stated'}`}
+          detail={`${counted(venues, 'venue')} · ${licence ?? 'licence not stated'}`}
         />
       )}
       empty={{

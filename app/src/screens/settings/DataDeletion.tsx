@@ -1,4 +1,5 @@
 import { PURGE_WITHIN_DAYS } from '@squash/core/deletion/api';
+import { counted } from '@squash/core/wording/counted';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -54,7 +55,7 @@ export default function DataDeletion(): ReactNode {
       </Card>
       {unsent > 0 && (
         <ReminderCard
-          title={unsent === 1 ? '1 match has not uploaded' : `${unsent} matches have not uploaded`}
+          title={`${counted(unsent, 'match has', 'matches have')} not uploaded`}
           message="Deletion takes your matches off this device. Finish and upload them in the Score tab first if their players need the results."
         />
       )}

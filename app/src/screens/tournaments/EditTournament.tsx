@@ -1,36 +1,24 @@
-import { tournamentFacts } from '@squash/core/tournaments/tournament';
+import { tournamentFacts, type Tournament } from '@squash/core/tournaments/tournament';
 import type { ReactNode } from 'react';
 import { confirm } from '../../components/confirm';
-import { Page } from '../../components/Page';
-import { ErrorState, Skeleton } from '../../components/states';
 import { showToast } from '../../components/toast';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useAppNavigation } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useEditLocalTournament } from '../../services/drawsOrganiser';
 import { useEditTournament, useTournamentDetail } from '../../services/tournaments';
 import { TournamentForm } from './TournamentForm';
 
-export default function EditTournament({
-  route,
-}: ScreenProps<'EditTournament'> | ScreenProps<'EditLocalTournament'>): ReactNode {
-  const { id } = route.params;
-  const { data, error, refetch, isFetchedAfterMount } = useTournamentDetail(id);
+function Revision({ tournament }: { tournament: Tournament }): ReactNode {
+  const { id } = tournament;
   const navigation = useAppNavigation();
   const editListed = useEditTournament();
   const editLocal = useEditLocalTournament();
-  const local = data?.source === 'local';
-  // A save replaces every fact, so the form must not start from a cached copy.
-  if (!data || !isFetchedAfterMount) {
-    return (
-      <Page surface="light">
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
-      </Page>
-    );
-  }
+  const local = tournament.source === 'local';
 
   const confirmCancelling = (): Promise<boolean> =>
     confirm({
-      title: `Cancel ${data.name}?`,
+      title: `Cancel ${tournament.name}?`,
       message: 'Everyone who watches it is told at once, and its reminders stop.',
       confirmLabel: 'Cancel it',
       cancelLabel: 'Keep it',
@@ -41,14 +29,25 @@ export default function EditTournament({
     <TournamentForm
       listed
       local={local}
-      initial={tournamentFacts.parse(data)}
+      initial={tournamentFacts.parse(tournament)}
       onSubmit={async (body) => {
-        const cancelling = body.disruption === 'cancelled' && data.disruption !== 'cancelled';
+        const cancelling = body.disruption === 'cancelled' && tournament.disruption !== 'cancelled';
         if (cancelling && !(await confirmCancelling())) throw new Error('Nothing was saved.');
         await (local ? editLocal : editListed).mutateAsync({ params: { id }, body });
         showToast('Changes saved');
         navigation.popTo('TournamentPage', { id });
       }}
     />
+  );
+}
+
+export default function EditTournament({
+  route,
+}: ScreenProps<'EditTournament'> | ScreenProps<'EditLocalTournament'>): ReactNode {
+  const query = useTournamentDetail(route.params.id);
+  return (
+    <WhenLoaded fresh surface="light" query={query}>
+      {(tournament) => <Revision tournament={tournament} />}
+    </WhenLoaded>
   );
 }

@@ -1,10 +1,11 @@
 import { describeChange, factText } from '@squash/core/tournaments/changes';
-import { daySpanWithWeekdays, fullDay } from '@squash/core/tournaments/days';
+import { daySpanWithWeekdays } from '@squash/core/tournaments/days';
 import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { deviceDate } from '../../components/deviceTime';
 import { Fact } from '../../components/Fact';
 import { Section } from '../../components/layout';
 import { openLink } from '../../components/links';
@@ -17,7 +18,6 @@ import { space } from '../../theme/theme';
 import { NOT_ANNOUNCED } from './place';
 import type { TournamentTabProps } from './tabs';
 
-const dayOf = (instant: string): string => fullDay(lightFormat(instant, 'yyyy-MM-dd'));
 const dayInFull = (day: string): string => daySpanWithWeekdays(day, day);
 
 export default function InfoTab({ tournament, changes, header }: TournamentTabProps): ReactNode {
@@ -53,7 +53,7 @@ export default function InfoTab({ tournament, changes, header }: TournamentTabPr
             {changes.map((change) => (
               <Fact
                 key={`${change.at} ${change.field} ${change.to}`}
-                label={`Changed ${dayOf(change.at)}`}
+                label={`Changed ${deviceDate(change.at)}`}
                 value={describeChange(change)}
               />
             ))}
@@ -61,7 +61,7 @@ export default function InfoTab({ tournament, changes, header }: TournamentTabPr
         </Section>
       )}
       <Text variant="small" tone="quiet">
-        Last updated {dayOf(updatedAt)}, {lightFormat(updatedAt, 'HH:mm')}
+        Last updated {deviceDate(updatedAt)}, {lightFormat(updatedAt, 'HH:mm')}
       </Text>
       {user?.role === 'admin' && isFederation && (
         <Button

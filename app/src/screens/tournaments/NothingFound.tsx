@@ -1,10 +1,13 @@
 import type { Choices } from '@squash/core/tournaments/choices';
+import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { EmptyState, Skeleton } from '../../components/states';
+import { useSession } from '../../context/session';
+import { mayOpen } from '../../navigation/access';
+import { openPath } from '../../navigation/navigate';
 import { type Calendar, useWayOut } from '../../services/tournamentsCalendar';
 
-export const tournamentCount = (count: number): string =>
-  `${count} ${count === 1 ? 'tournament' : 'tournaments'}`;
+export const tournamentCount = (count: number): string => counted(count, 'tournament');
 
 export function EmptyWatchList({ onBrowse }: { onBrowse: () => void }): ReactNode {
   return (
@@ -24,6 +27,7 @@ interface NothingFoundProps {
 
 /** Offers the nearest looser filter that gives something. */
 export function NothingFound({ calendar, choose }: NothingFoundProps): ReactNode {
+  const staff = mayOpen('staff', useSession().user);
   const way = useWayOut(calendar);
   if (calendar.filter.watching && calendar.viewpoint.watched.size === 0) {
     return <EmptyWatchList onBrowse={() => choose({ view: 'all' })} />;
@@ -35,6 +39,11 @@ export function NothingFound({ calendar, choose }: NothingFoundProps): ReactNode
         icon="calendar-outline"
         title="No tournaments are listed yet"
         message="They appear here once the calendar is published. Check again soon."
+        action={
+          staff
+            ? { label: 'Import the calendar', onPress: () => openPath('/staff/import') }
+            : undefined
+        }
       />
     );
   }

@@ -6,7 +6,6 @@ import {
 } from '@squash/core/tournaments/tournament';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { CategoriesField } from '../../components/fields/CategoriesField';
 import { CityField } from '../../components/fields/CityField';
@@ -43,9 +42,9 @@ export function TournamentForm({
 }: TournamentFormProps): ReactNode {
   const form = useZodForm(local ? localDraft : tournamentDraft, initial);
   const { control, setValue } = form;
-  const [country, city, disruption, startDate, entryClose] = useWatch({
+  const [country, disruption, startDate, entryClose] = useWatch({
     control,
-    name: ['countryCode', 'city', 'disruption', 'startDate', 'entryClose'],
+    name: ['countryCode', 'disruption', 'startDate', 'entryClose'],
   });
   const closesLate = entryClose && startDate && entryClose > startDate;
   return (
@@ -74,10 +73,13 @@ export function TournamentForm({
           : 'Leave the rest empty until it is announced.'}
       </Text>
       <CountryField control={control} name="countryCode" label="Country" />
-      <CityField control={control} name="city" label="City" country={country ?? undefined} />
-      {city ? (
-        <Button kind="link" label="Clear the city" onPress={() => setValue('city', null, EDITED)} />
-      ) : null}
+      <CityField
+        optional
+        control={control}
+        name="city"
+        label="City"
+        country={country ?? undefined}
+      />
       <TextField control={control} name="venue" label="Venue" autoCapitalize="words" />
       <CategoriesField control={control} name="categories" label="Categories" />
       <DateField control={control} name="entryOpen" label="Entries open" />

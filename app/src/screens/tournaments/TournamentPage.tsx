@@ -1,18 +1,16 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
-import { sharePath } from '../../components/links';
 import { Page } from '../../components/Page';
 import { SampleTag } from '../../components/Pill';
-import { EmptyState, ErrorState, Skeleton } from '../../components/states';
+import { EmptyState, Pending, RetryLine } from '../../components/states';
 import { TabStrip } from '../../components/TabStrip';
 import { Text } from '../../components/Text';
+import { useShareButton } from '../../components/useShareButton';
 import { useSession } from '../../context/session';
 import { mayOpen } from '../../navigation/access';
 import { LazyView } from '../../navigation/LazyView';
-import { openTab, useHeader } from '../../navigation/navigate';
+import { openTab } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { reloadTournament, useTournament } from '../../services/tournaments';
 import { ageText } from './SeasonNotice';
@@ -26,20 +24,7 @@ export default function TournamentPage({
   const { id } = route.params;
   const { user } = useSession();
   const { tournament, changes, clashes, season, query, missing } = useTournament(id);
-  const name = tournament?.name;
-  useHeader({
-    right: useMemo(
-      () =>
-        name && (
-          <IconButton
-            icon="share-social-outline"
-            label="Share"
-            onPress={() => sharePath(name, `/tournaments/${id}`)}
-          />
-        ),
-      [id, name],
-    ),
-  });
+  useShareButton(tournament?.name, `/tournaments/${id}`);
 
   if (missing) {
     return (
@@ -56,7 +41,7 @@ export default function TournamentPage({
   if (!tournament) {
     return (
       <Page>
-        {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />}
+        <Pending query={query} />
       </Page>
     );
   }
@@ -66,13 +51,9 @@ export default function TournamentPage({
   const header = (
     <Column gap="md">
       {query.error && (
-        <Button
-          kind="link"
-          icon="cloud-offline-outline"
-          label={
-            query.data ? 'Could not refresh. Try again' : `Saved ${ageText(season)}. Try again`
-          }
-          onPress={() => void reloadTournament()}
+        <RetryLine
+          problem={query.data ? 'Could not refresh' : `Saved ${ageText(season)}`}
+          onRetry={reloadTournament}
         />
       )}
       {tab === firstTab ? (

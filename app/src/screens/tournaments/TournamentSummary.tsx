@@ -37,10 +37,10 @@ function Progress({ tournament, now }: AtAMoment): ReactNode {
       {progressStages(tournament, now).map(({ title, note, reached }) => (
         <View key={title} role="listitem" style={styles.stage}>
           <View style={[styles.bar, reached && styles.reached]} />
-          <Text variant="label" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" maxFontSizeMultiplier={1.25}>
             {title}
           </Text>
-          <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.4}>
+          <Text variant="small" tone="quiet" maxFontSizeMultiplier={1.25}>
             {note}
           </Text>
         </View>

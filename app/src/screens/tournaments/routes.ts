@@ -37,7 +37,7 @@ export const routes: AreaRoutes = {
       load: () => import('./EditTournament'),
     },
   },
-  homeSections: [{ order: 30, access: 'user', load: () => import('./TournamentOutlook') }],
+  homeSections: [{ order: 15, access: 'user', load: () => import('./TournamentOutlook') }],
   background: [{ access: 'user', load: () => import('./DeviceReminders') }],
   menu: [{ label: 'Watch list', icon: 'bookmark-outline', path: '/watch-list', order: 45 }],
   staffTools: [

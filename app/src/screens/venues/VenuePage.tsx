@@ -1,13 +1,12 @@
-import { useMemo, type ReactNode } from 'react';
-import { IconButton } from '../../components/IconButton';
+import { type ReactNode } from 'react';
 import { Column } from '../../components/layout';
-import { sharePath } from '../../components/links';
 import { optionsFrom } from '../../components/option';
 import { Page } from '../../components/Page';
-import { EmptyState, ErrorState, Skeleton, StaleNote } from '../../components/states';
+import { EmptyState, Pending, StaleNote } from '../../components/states';
 import { TabStrip } from '../../components/TabStrip';
+import { useShareButton } from '../../components/useShareButton';
 import { useSession } from '../../context/session';
-import { openTab, useHeader } from '../../navigation/navigate';
+import { openTab } from '../../navigation/navigate';
 import type { ScreenProps } from '../../navigation/params';
 import { useVenue } from '../../services/venues';
 import { ClubFeed } from './ClubFeed';
@@ -21,13 +20,7 @@ export default function VenuePage({ route, navigation }: ScreenProps<'VenuePage'
   const { user } = useSession();
   const query = useVenue(id);
   const { data: venue, error } = query;
-  const name = venue?.name;
-  const share = useMemo(() => {
-    if (!name) return null;
-    const send = (): void => sharePath(name, `/clubs/${id}`);
-    return <IconButton icon="share-social-outline" label="Share" onPress={send} />;
-  }, [id, name]);
-  useHeader({ right: share });
+  useShareButton(venue?.name, `/clubs/${id}`);
 
   if (error && !error.retryable) {
     return (
@@ -43,7 +36,9 @@ export default function VenuePage({ route, navigation }: ScreenProps<'VenuePage'
   }
   if (!venue) {
     return (
-      <Page>{error ? <ErrorState error={error} onRetry={query.refetch} /> : <Skeleton />}</Page>
+      <Page>
+        <Pending query={query} />
+      </Page>
     );
   }
 

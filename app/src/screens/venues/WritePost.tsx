@@ -1,7 +1,7 @@
 import { MAX_POST_LENGTH, postDraft } from '@squash/core/venues/clubLife';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { newId } from '../../api/newId';
 import { useZodForm } from '../../components/fields/form';
 import { PhotoField } from '../../components/fields/PhotoField';
 import { TextField } from '../../components/fields/TextField';
@@ -14,7 +14,7 @@ import { usePublishPost, useVenue } from '../../services/venues';
 export default function WritePost({ route, navigation }: ScreenProps<'WritePost'>): ReactNode {
   const { id } = route.params;
   const clubName = useVenue(id).data?.name ?? 'this club';
-  const [postId] = useState(() => randomUUID());
+  const [postId] = useState(newId);
   const form = useZodForm(postDraft, { text: '', imageUrl: null });
   const { control } = form;
   const { length } = useWatch({ control, name: 'text' });

@@ -1,12 +1,12 @@
 import { fullDay } from '@squash/core/tournaments/days';
 import { UPLOADS_OFF, videoDetails } from '@squash/core/videos/api';
 import { titleFromFileName } from '@squash/core/videos/title';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { messageOf } from '../../api/ApiError';
 import type { LocalFile } from '../../api/filePart';
+import { newId } from '../../api/newId';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/fields/Field';
 import { useZodForm } from '../../components/fields/form';
@@ -42,7 +42,7 @@ export default function AddVideo({ navigation }: ScreenProps<'AddVideo'>): React
     label: `${playerA.name} v ${playerB.name}`,
     detail: fullDay(date),
   }));
-  const [id] = useState(randomUUID);
+  const [id] = useState(newId);
   const form = useZodForm(videoForm, { title: '', matchId: NO_MATCH.value, consent: false });
   const { control, formState } = form;
   const { field: file, fieldState } = useController({ control, name: 'file' });

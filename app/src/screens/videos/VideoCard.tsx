@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { confirm } from '../../components/confirm';
-import { deviceDate } from '../../components/deviceDate';
+import { deviceDate } from '../../components/deviceTime';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { openLink } from '../../components/links';

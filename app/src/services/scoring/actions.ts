@@ -1,8 +1,8 @@
 import { matchesApi } from '@squash/core/matches/api';
 import type { TimerKind } from '@squash/core/scoring/timers';
-import { randomUUID } from 'expo-crypto';
 import { callApi } from '../../api/client';
 import { credentials } from '../../api/credentials';
+import { newId } from '../../api/newId';
 import { finalised, newMatch, withMark, withPlayers, type Mark } from './marking';
 import { matchStore, uploadQueue } from './phone';
 import type { MatchSetUp, PhoneMatch } from './phoneMatch';
@@ -12,7 +12,7 @@ const currentUserId = (): string | null => credentials.get()?.userId ?? null;
 
 /** Returns the new match's ID. */
 export function startMatch(setUp: MatchSetUp): string {
-  const match = newMatch(randomUUID(), setUp, currentUserId(), Date.now());
+  const match = newMatch(newId(), setUp, currentUserId(), Date.now());
   matchStore.add(match);
   return match.id;
 }

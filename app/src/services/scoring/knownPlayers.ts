@@ -1,7 +1,5 @@
-import { accountsApi } from '@squash/core/accounts/api';
-import { matchesApi } from '@squash/core/matches/api';
-import { useApiQuery, type ApiQuery } from '../../api/hooks';
 import { useSession } from '../../context/session';
+import { useRecentOpponents } from '../matches';
 import { usePhoneMatches } from './hooks';
 import type { CourtPlayer, PhoneMatch } from './phoneMatch';
 
@@ -15,9 +13,6 @@ export const isUnnamed = ({ name, userId }: CourtPlayer): boolean =>
   !userId && Object.values(UNNAMED_PLAYERS).some((unnamed) => unnamed.name === name);
 
 export const identityOf = ({ userId, name }: CourtPlayer): string => userId ?? name.toLowerCase();
-
-export const useRecentOpponents = (): ApiQuery<typeof matchesApi.recentOpponents> =>
-  useApiQuery(matchesApi.recentOpponents, {}, { persist: true });
 
 /** Everyone who can be chosen with no signal: yourself, then people marked here or played lately. */
 export function useKnownPlayers(): CourtPlayer[] {
@@ -34,9 +29,3 @@ export function useKnownPlayers(): CourtPlayer[] {
   const named = players.filter((player) => !isUnnamed(player));
   return [...new Map(named.map((player) => [identityOf(player), player])).values()];
 }
-
-export const usePlayerSearch = (
-  q: string,
-  enabled: boolean,
-): ApiQuery<typeof accountsApi.searchPlayers> =>
-  useApiQuery(accountsApi.searchPlayers, { query: { q } }, { enabled, keepPrevious: true });

@@ -5,8 +5,8 @@ import { credentials } from '../../api/credentials';
 import { isOnline, onOnlineChange } from '../../api/online';
 import { refreshQueries } from '../../api/queryClient';
 import { useStore } from '../../api/store';
+import { useRecentOpponents } from '../matches';
 import { clearDelivered, uploadAutomatically } from './automaticUploads';
-import { useRecentOpponents } from './knownPlayers';
 import { matchStore, uploadQueue } from './phone';
 import type { Transport } from './uploadSteps';
 
