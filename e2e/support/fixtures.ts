@@ -14,8 +14,11 @@ interface Fixtures {
   serverSettings: Record<string, string> | undefined;
   /** The demo server that tests share, unless `serverSettings` is set. */
   server: ServerProcess;
-  /** Opens an app path, such as `/tournaments`, on a phone of its own. Null is signed out. */
-  openAs(user: TestUser | null, path?: string): Promise<Page>;
+  /**
+   * Opens an app path, such as `/tournaments`, on a phone of its own.
+   * A null user is signed out, and a null path leaves the page blank.
+   */
+  openAs(user: TestUser | null, path?: string | null): Promise<Page>;
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
@@ -44,7 +47,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       if (user) await storeSession(phone, user);
       const page = await phone.newPage();
       page.on('pageerror', (error) => crashes.push(error));
-      await page.goto(`/app${path}`);
+      if (path !== null) await page.goto(`/app${path}`);
       return page;
     });
     await Promise.all(phones.map((phone) => phone.close()));
