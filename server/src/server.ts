@@ -6,6 +6,7 @@ import type { Config } from './platform/config';
 import { devClockArea } from './platform/devClock';
 import { createHttpServer } from './platform/http';
 import { limitSocketMessages } from './platform/rateLimits';
+import { keepProductionDataFromLocalMode } from './platform/productionMark';
 import { acceptSockets } from './platform/realtime';
 
 export interface Server extends Application {
@@ -15,6 +16,10 @@ export interface Server extends Application {
 /** The application behind HTTP and Socket.IO, not yet listening. */
 export async function createServer(config: Config, overrides?: Overrides): Promise<Server> {
   const { context, pool, close } = await openApplication(config, overrides);
+  await keepProductionDataFromLocalMode(context).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
   const served = config.production ? areas : [...areas, devClockArea(areas)];
   const http = await createHttpServer(context, served, identifySession);
   context.io.attach(http.server);

@@ -83,7 +83,7 @@ export async function run(args: string[]): Promise<void> {
   if (args.includes('--help')) return console.log(USAGE);
   const { kind, file, options, json } = readRequest(args);
   const bytes = await readUpToLimit(file);
-  const { context, close } = await openApplication(readConfig(process.env));
+  const { context, close } = await openApplication({ ...readConfig(process.env), seedDemo: false });
   try {
     const report = await runImport(context, kind, bytes, options);
     console.log(json ? JSON.stringify(report) : reportText(report));

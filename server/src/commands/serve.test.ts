@@ -9,6 +9,8 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { accountsApi } from '@squash/core/accounts/api';
 import { mediaApi } from '@squash/core/media/api';
+import { readConfig } from '../platform/config';
+import { createServer } from '../server';
 import { callerFor, overHttp } from '../testing/apiClient';
 import { openMailbox } from '../testing/mailbox';
 import { startServerProcess } from '../testing/serverProcess';
@@ -107,6 +109,12 @@ describe('a day in the life of a production process', () => {
     for (const secret of [EMAIL, PHONE, LAT, LNG, FEED_SECRET, code, token, 'Private Person']) {
       expect(logged).not.toContain(secret);
     }
+  });
+
+  it('leaves a database that local mode refuses to serve', async () => {
+    await expect(createServer(readConfig({ DATA_DIR: dataDir }))).rejects.toThrow(
+      'Set NODE_ENV=production',
+    );
   });
 
   it('finishes the request in flight on SIGTERM, and waits for no idle connection', () => {
