@@ -7,6 +7,8 @@ import { media } from './tables';
 
 const LONGEST_SIDE = 1280;
 const MAX_MEGAPIXELS = 110;
+/** Only a plain JPEG or PNG is read a strip at a time. Any other is unpacked whole in memory. */
+const MAX_WHOLE_MEGAPIXELS = 25;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 
 /** Turns the photo upright and writes it afresh, which leaves GPS and every other tag behind. */
@@ -14,12 +16,21 @@ async function reencode(bytes: Buffer): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   try {
     const photo = sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1e6, autoOrient: true });
-    if (!PHOTO_FORMATS.includes((await photo.metadata()).format)) throw new Error('Not a photo');
+    const { format, isProgressive, width, height } = await photo.metadata();
+    if (!PHOTO_FORMATS.includes(format)) throw new Error('Not a photo');
+    const isReadInStrips = !isProgressive && (format === 'jpeg' || format === 'png');
+    if (!isReadInStrips && width * height > MAX_WHOLE_MEGAPIXELS * 1e6) {
+      throw new Refusal(
+        400,
+        `A photo of this kind can have up to ${MAX_WHOLE_MEGAPIXELS} megapixels. Choose a smaller one.`,
+      );
+    }
     return await photo
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .webp()
       .toBuffer();
-  } catch {
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
     throw new Refusal(
       400,
       `Choose a JPEG, PNG or WebP photo of up to ${MAX_MEGAPIXELS} megapixels`,

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 export function ignoreBlankQueryValues(http: FastifyInstance): void {
   http.addHook('preValidation', (request, _, next) => {
     const query = request.query as Record<string, unknown>;
-    for (const key in query) if (query[key] === '') delete query[key];
+    for (const key in query) if (query[key] === '') Reflect.deleteProperty(query, key);
     next();
   });
 }
