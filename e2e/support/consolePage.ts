@@ -71,7 +71,7 @@ export class ConsolePage {
   }
 
   async expectServe(player: 'A' | 'B', box: 'Left' | 'Right'): Promise<void> {
-    await expect(this.point(player)).toHaveAccessibleName(/, serving$/);
+    await expect(this.point(player)).toHaveAccessibleName(/\. Serving /);
     await expect(this.page.getByRole('radio', { name: `${box} box` })).toBeChecked();
   }
 
