@@ -64,8 +64,10 @@ export async function playOverview(
   user: Caller,
   id: string,
 ): Promise<PlayOverview> {
-  const { tournament, play, accounts } = await sharedRead(context, `overview ${id}`, () =>
-    readCommonOverview(context, id),
+  const { tournament, play, accounts } = await sharedRead(
+    context,
+    { key: `overview ${id}`, readerId: user.id },
+    () => readCommonOverview(context, id),
   );
   const own = accounts.has(user.id)
     ? await selectEntrants(context, and(eq(entries.tournamentId, id), enteredAs(user.id)))

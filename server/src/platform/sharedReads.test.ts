@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
@@ -7,11 +8,13 @@ import { sharedTestServer } from '../testing/testServer';
 import { sharedLookup, sharedRead } from './sharedReads';
 
 const server = sharedTestServer();
+const share = <Result>(key: string, read: () => Promise<Result>) =>
+  sharedRead(server.context, { key, readerId: randomUUID() }, read);
 
 describe('shared reads', () => {
   it('reads once for a crowd, and apart for another key', async () => {
     let reads = 0;
-    const ask = (key: string) => sharedRead(server.context, key, async () => (reads += 1));
+    const ask = (key: string) => share(key, async () => (reads += 1));
     expect(await Promise.all(['a', 'a', 'b', 'a'].map(ask))).toEqual([1, 1, 2, 1]);
   });
 
@@ -20,7 +23,7 @@ describe('shared reads', () => {
     let release = () => {};
     const held = new Promise<void>((resolve) => (release = resolve));
     const ask = () =>
-      sharedRead(server.context, 'late', async () => {
+      share('late', async () => {
         const seen = stored;
         await held;
         return seen;
@@ -45,9 +48,9 @@ describe('shared reads', () => {
   });
 
   it('keeps no failure', async () => {
-    const failing = sharedRead(server.context, 'fails', () => Promise.reject(new Error('down')));
+    const failing = share('fails', () => Promise.reject(new Error('down')));
     await expect(failing).rejects.toThrow('down');
-    expect(await sharedRead(server.context, 'fails', async () => 'up')).toBe('up');
+    expect(await share('fails', async () => 'up')).toBe('up');
   });
 
   it('gives each of a crowd the declared fields in their own encoding, and a stranger nothing', async () => {

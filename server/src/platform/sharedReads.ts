@@ -2,22 +2,22 @@ import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promi
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
-import { perServer, type Context } from './context';
+import { perServer, type Caller, type Context } from './context';
 
-/** After a read that served a crowd, the rest of that crowd gathers for this long. */
-const GATHERING_MS = 100;
+/** A second person asking so soon after a read is taken as a crowd, which gathers until then. */
+const GATHERING_MS = 250;
 /** Any other wording of the header is left to the compression plug-in. */
 const PLAINLY_TAKES_GZIP = /(^|,) *gzip *(,|$)/;
 
 interface Round {
-  readers: number;
+  readers: Set<string>;
+  begun: boolean;
   result: Promise<unknown>;
+  /** Resolves a while after the read ends. */
+  rested: Promise<void>;
 }
 
-const roundsOf = perServer(() => ({
-  gathering: new Map<string, Round>(),
-  latestOver: new Map<string, Promise<void>>(),
-}));
+const latestRounds = perServer(() => new Map<string, Round>());
 
 /**
  * Lets callers who ask for the same thing at once share one read. Nobody joins a read that has
@@ -25,27 +25,27 @@ const roundsOf = perServer(() => ({
  */
 export function sharedRead<Result>(
   context: Context,
-  key: string,
+  { key, readerId }: { key: string; readerId: string },
   read: () => Promise<Result>,
 ): Promise<Result> {
-  const { gathering, latestOver } = roundsOf(context);
-  const gathered = gathering.get(key);
-  if (gathered) {
-    gathered.readers += 1;
-    return gathered.result as Promise<Result>;
+  const rounds = latestRounds(context);
+  const latest = rounds.get(key);
+  if (latest && !latest.begun) {
+    latest.readers.add(readerId);
+    return latest.result as Promise<Result>;
   }
 
-  const result = (latestOver.get(key) ?? nextTurn()).then(() => {
-    gathering.delete(key);
+  const crowd = latest && (latest.readers.size > 1 || !latest.readers.has(readerId));
+  const result = (crowd ? latest.rested : nextTurn()).then(() => {
+    round.begun = true;
     return read();
   });
-  const round = { readers: 1, result };
-  const over: Promise<void> = Promise.allSettled([result]).then(async () => {
-    if (round.readers > 1 || gathering.has(key)) await pause(GATHERING_MS);
-    if (latestOver.get(key) === over) latestOver.delete(key);
+  const rested = Promise.allSettled([result]).then(async () => {
+    await pause(GATHERING_MS);
+    if (rounds.get(key) === round) rounds.delete(key);
   });
-  gathering.set(key, round);
-  latestOver.set(key, over);
+  const round: Round = { readers: new Set([readerId]), begun: false, result, rested };
+  rounds.set(key, round);
   return result;
 }
 
@@ -73,15 +73,19 @@ export function sharedLookup<Value>(
 
 /** For a reply that depends on the address alone: a crowd shares its read, JSON and compression. */
 export async function sharedReply(
-  { context, reply }: { context: Context; reply: FastifyReply },
+  { context, user, reply }: { context: Context; user: Caller; reply: FastifyReply },
   read: () => Promise<unknown>,
 ): Promise<FastifyReply> {
   const { url, headers } = reply.request;
   const zipped = PLAINLY_TAKES_GZIP.test(headers['accept-encoding'] ?? '');
-  const bytes = await sharedRead(context, `${zipped} ${url}`, async () => {
-    const json = reply.serialize(await read()) as string;
-    return zipped ? promisify(gzip)(json) : Buffer.from(json);
-  });
+  const bytes = await sharedRead(
+    context,
+    { key: `${zipped} ${url}`, readerId: user.id },
+    async () => {
+      const json = reply.serialize(await read()) as string;
+      return zipped ? promisify(gzip)(json) : Buffer.from(json);
+    },
+  );
   if (zipped) void reply.headers({ 'content-encoding': 'gzip', vary: 'accept-encoding' });
   return reply.type('application/json; charset=utf-8').send(bytes);
 }
