@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { credentials } from '../api/credentials';
 import { queryClient } from '../api/queryClient';
 import { fakeApi } from './fakeApi';
@@ -14,9 +14,6 @@ queryClient.setDefaultOptions({
   queries: { ...queries, retry: false, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
-
-// Replies reach components on a timer, which may fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   credentials.set(null);

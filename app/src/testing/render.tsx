@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { accountsApi } from '@squash/core/accounts/api';
 import type { OwnProfile } from '@squash/core/accounts/profile';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { queryClient } from '../api/queryClient';
 import { ToastHost } from '../components/toast';
@@ -73,12 +73,6 @@ export function renderPart(part, { user }: { user?: OwnProfile } = {}) {
     </NavigationContainer>,
     user,
   );
-}
-
-/** Waits out what a save sets off: going back, and reloading the screen that it uncovers. */
-export async function settled() {
-  await waitFor(() => expect(queryClient.isMutating() + queryClient.isFetching()).toBe(0));
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 /** Answers the next `confirm` by pressing the button with this label. */

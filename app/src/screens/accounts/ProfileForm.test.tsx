@@ -4,7 +4,7 @@ import { placesApi } from '@squash/core/places/api';
 import { venuesApi } from '@squash/core/venues/api';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi, refusal } from '../../testing/fakeApi';
-import { aUser, renderApp, settled } from '../../testing/render';
+import { aUser, renderApp } from '../../testing/render';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///IMG_1.HEIC', width: 4032 }] }),
@@ -23,6 +23,11 @@ jest.mock('expo-image-manipulator', () => ({
 
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
+// Home loads again after a save, and here nothing answers it.
+const backOnHome = async () => {
+  await screen.findByText(/Could not load your next match/);
+  await screen.findByText('Could not load this');
+};
 const saved = () => fakeApi.callsTo(accountsApi.editProfile).map(({ body }) => body);
 
 test('a new player needs a name and a city, may type an unlisted town, and lands on Home', async () => {
@@ -49,7 +54,7 @@ test('a new player needs a name and a city, may type an unlisted town, and lands
 
   expect(await screen.findByText('Kamshet · rating 1,500')).toBeOnTheScreen();
   expect(saved()).toMatchObject([{ name: 'Nandini Joshi', city: 'Kamshet', under18: true }]);
-  await settled();
+  await backOnHome();
 });
 
 test('a fourth home club is refused until another is dropped', async () => {
@@ -73,7 +78,7 @@ test('a fourth home club is refused until another is dropped', async () => {
   await press('Done');
   await press('Save profile');
   await screen.findByText('Profile saved');
-  await settled();
+  await backOnHome();
   expect(saved()[0].homeClubIds).toEqual(clubs.slice(1).map(({ id }) => id));
 });
 
@@ -91,7 +96,7 @@ test('a HEIC photo is sent as a JPEG, and can be sent again after a failure', as
   await press('Save profile');
 
   await waitFor(() => expect(saved()).toMatchObject([{ photoUrl: url }]));
-  await settled();
+  await backOnHome();
   expect(append).toHaveBeenLastCalledWith(
     'file',
     expect.objectContaining({ uri: 'file:///converted.jpeg', type: 'image/jpeg' }),
