@@ -19,16 +19,14 @@ export async function addTies({ db }: Context, league: LeagueRow, added: NewTie[
     await db
       .insert(ties)
       .values(batch.map((tie) => ({ ...tie, leagueId: league.id, tally: NO_TALLY })));
-    await db
-      .insert(rubbers)
-      .values(
-        batch.flatMap((tie) =>
-          Array.from({ length: league.rubbersPerTie }, (_, index) => ({
-            tieId: tie.id,
-            order: index + 1,
-          })),
-        ),
-      );
+    await db.insert(rubbers).values(
+      batch.flatMap((tie) =>
+        Array.from({ length: league.rubbersPerTie }, (_, index) => ({
+          tieId: tie.id,
+          order: index + 1,
+        })),
+      ),
+    );
   }
 }
 

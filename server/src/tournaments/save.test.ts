@@ -127,15 +127,13 @@ describe('writing to the calendar', () => {
       context,
       Array(MAX_WATCHED + 1).fill({ facts: testFacts() }),
     );
-    await context.db
-      .insert(watches)
-      .values(
-        ids.map((tournamentId) => ({
-          userId: player.id,
-          tournamentId,
-          armedAt: context.clock.now(),
-        })),
-      );
+    await context.db.insert(watches).values(
+      ids.map((tournamentId) => ({
+        userId: player.id,
+        tournamentId,
+        armedAt: context.clock.now(),
+      })),
+    );
     expect((await player.attempt(tournamentsApi.watch, { params: { id: spare } })).status).toBe(
       409,
     );

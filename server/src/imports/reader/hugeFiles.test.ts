@@ -22,6 +22,7 @@ it.each([
     '20,000,000 characters',
     () => workbookPlus(rowsSharing(6), `<si><t>${'x'.repeat(1e5)}</t></si>`),
   ],
+  ['one endless text', '500,000 characters', () => workbookPlus(' '.repeat(500_001))],
   ['too many rows with no number', '50,000 rows', () => workbookPlus('<row/>'.repeat(1.1e6))],
 ])('refuses %s, naming the limit', async (_, limit, make) => {
   await expect(readTable(Buffer.from(await make()), columns, new Findings())).rejects.toThrow(

@@ -14,6 +14,8 @@ import {
 const MAX_UNPACKED_MEGABYTES = 64;
 /** The library fills every sheet out to a rectangle, however few of its cells are used. */
 const MAX_CELLS = 5_000_000;
+/** Excel's cells hold 32,767 characters, and the library slows quadratically on one long text. */
+const MAX_TEXT_RUN = 500_000;
 /** Deflate grows data about a thousandfold at most, so one step stays small. */
 const STEP_BYTES = 8 * 1024;
 
@@ -50,9 +52,22 @@ function unpackParts(bytes: Uint8Array): WorkbookParts {
   return parts;
 }
 
+function refuseLongText(xml: string): void {
+  for (let at = 0; at + MAX_TEXT_RUN < xml.length;) {
+    const lastTagInReach = xml.lastIndexOf('<', at + MAX_TEXT_RUN);
+    if (lastTagInReach <= at) {
+      throw new UnreadableFile(
+        `The workbook holds a text of more than ${MAX_TEXT_RUN.toLocaleString('en')} characters. Save the sheet as CSV UTF-8 and import that.`,
+      );
+    }
+    at = lastTagInReach;
+  }
+}
+
 function refuseIfHuge(parts: WorkbookParts): void {
   let cells = 0;
   for (const xml of parts.values()) {
+    refuseLongText(xml);
     let [rows, columns, rowsWithEmpty] = [0, 0, 0];
     // A row with no number follows the one before it.
     for (const [, row = 0] of xml.matchAll(ROW_TAG)) {
