@@ -54,7 +54,7 @@ describe('a season', () => {
       (await alertsOf(captain)).filter(({ text }) => text.endsWith('A1 won the Cup.')),
     ).toHaveLength(1);
     expect(await adviceFor(captain)).toBeUndefined();
-  }, 180_000);
+  });
 
   it('redraws the knockouts after a correction, until one of them starts', async () => {
     const league = await TestLeague.create(server, {

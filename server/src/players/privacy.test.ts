@@ -118,4 +118,4 @@ it('puts none in any socket event, and keeps a chat out of every room that a str
   expect(leaksIn(sent[chat])).toEqual(['7700900100']);
   expect([...sent.toSpliced(chat, 1), ...heard].flatMap(leaksIn)).toEqual([]);
   expect(heard.join()).toContain('score:update');
-}, 60_000);
+});
