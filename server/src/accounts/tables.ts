@@ -38,6 +38,8 @@ export const users = pgTable(
     phone: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),
+    /** A copy of the first home club, so that one index holds where players are and where they play. */
+    firstClubId: uuid(),
     level: text({ enum: SKILL_LEVELS }).notNull().default('intermediate'),
     federationId: text(),
     federationVerified: boolean().notNull().default(false),
@@ -71,8 +73,12 @@ export const users = pgTable(
     uniqueIndex('one_verified_account_per_federation_id')
       .on(user.federationId)
       .where(sql`${user.federationVerified}`),
-    index().on(user.lat, user.lng),
-    index('most_active_first').on(sql`(-${user.recentMatches})`, user.id),
+    index().on(user.lat, user.lng, user.firstClubId),
+    index().on(user.countryCode, user.cityKey, user.lat, user.firstClubId),
+    index().on(user.firstClubId),
+    index('most_active_with_no_club')
+      .on(sql`(-${user.recentMatches})`, user.id)
+      .where(sql`${user.firstClubId} is null`),
     index().on(user.oldestRecentMatch),
     check('minors_have_no_location', sql`not ${user.under18} or ${user.lat} is null`),
   ],

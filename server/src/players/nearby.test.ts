@@ -119,6 +119,32 @@ it('groups by club, own clubs first, with the most active on top, whatever the p
   expect((await top()).map(({ recentMatches }) => recentMatches)).toEqual([0, 0, 0]);
 });
 
+it('lists a player under the club that is now their first, near or far', async () => {
+  const [here, city] = [{ lat: 21.15, lng: 79.09 }, 'Nagpur'];
+  const near = await addClub(server.context, 'Near', { city, ...here });
+  const far = await addClub(server.context, 'Far', { city: 'Delhi', lat: 28.6, lng: 77.2 });
+  const viewer = await server.newPlayer('Viewer', { city });
+  const players = [
+    await playerAt('Placed', here, { city }),
+    await server.newPlayer('Unplaced', { city }),
+  ];
+
+  for (const [homeClubIds, heading] of [
+    [[far, near], 'Far: '],
+    [[near, far], 'Near: '],
+    [[], ''],
+  ]) {
+    for (const player of players)
+      await player.call(accountsApi.editProfile, { body: { homeClubIds } });
+    for (const query of [here, {}]) {
+      expect((await listed(viewer, query)).sort()).toEqual([
+        `${heading}Placed`,
+        `${heading}Unplaced`,
+      ]);
+    }
+  }
+});
+
 it('goes by the city where a location is unknown, unless the viewer is away', async () => {
   const [jaipur, tokyo] = [
     { lat: 26.92, lng: 75.79 },

@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Page, PageQuery } from '@squash/core/api/paging';
 import type { ClubGroup, NearbyQuery } from '@squash/core/players/api';
 import { loadPlayers } from '../accounts/playerSummaries';
@@ -9,21 +9,23 @@ import type { Context } from '../platform/context';
 import { keyset, readCursor, type Keyset } from '../platform/keyset';
 import { rowsOf } from '../platform/sql';
 import { homeClubsOf } from '../venues/homeClubs';
-import { clubs, homeClubs } from '../venues/tables';
+import { clubs } from '../venues/tables';
 import { kilometresFrom } from './distance';
-import { neighbourhoodOf, rememberLocation } from './neighbourhood';
+import { neighbourhoodOf, rememberLocation, type Neighbourhood } from './neighbourhood';
 import { standingRequestsWith } from './requestRows';
 
 /** Groups go by place: the viewer's clubs, local clubs by metres, other clubs by metres, no club. */
 export const FAR_CLUBS = 100_000_000;
 export const NO_CLUB = 2 * FAR_CLUBS;
-const ACTIVE_PLAYERS_TRIED = 3000;
+const ACTIVE_PLAYERS_TRIED = 1000;
 const NIL_ID = sql`'00000000-0000-0000-0000-000000000000'::uuid`;
 
 interface Search {
   query: PageQuery;
-  /** Conditions on `users` and on `clubs`. */
+  /** Conditions on `users`. */
   listed: SQL | undefined;
+  indexed: Neighbourhood['indexed'];
+  /** A condition on `clubs`. */
   local: SQL;
   /** A club's place in the order, within its own kind. */
   place: SQL;
@@ -49,16 +51,15 @@ const onePage = ({ after, order, limit }: Keyset): SQL =>
 const reaches = (query: PageQuery, place: SQL, clubId: SQL): SQL | undefined =>
   keyset(query, 'asc', [place, clubId, sql`1`, NIL_ID]).after;
 
-const firstHomeClub = and(eq(homeClubs.userId, users.id), eq(homeClubs.position, 0));
 const playerColumns = sql`${users.id}, ${users.level}, ${users.rating}, ${users.recentMatches} as played`;
 const clubJson = sql`json_build_object('id', ${clubs.id}, 'name', ${clubs.name}, 'city', ${clubs.city})`;
 
 /**
- * Walks the local clubs in order and stops when the page is full, so that a page in a city of
- * 20,000 players costs little more than one in a town. `offset 0` keeps the planner to that walk.
+ * Walks these clubs in order and stops when the page is full, so that a page in a city of 20,000
+ * players costs little more than one in a town. `offset 0` keeps the planner to that walk.
  */
-function atLocalClubs(context: Context, search: Search): Promise<NearbyRow[]> {
-  const { query, listed, local, place } = search;
+function atClubs(context: Context, search: Search, which: SQL, place: SQL): Promise<NearbyRow[]> {
+  const { query, listed } = search;
   const paging = inOrder(query);
   return rowsOf<NearbyRow>(
     context,
@@ -66,41 +67,37 @@ function atLocalClubs(context: Context, search: Search): Promise<NearbyRow[]> {
         (select ${clubJson} from ${clubs} where ${clubs.id} = club_id) as club
       from (
         select ${clubs.id} as club_id, ${place} as place from ${clubs}
-        where ${and(local, reaches(query, place, sql`${clubs.id}`))} order by 2, 1 offset 0
-      ) local_club
+        where ${and(which, reaches(query, place, sql`${clubs.id}`))} order by 2, 1 offset 0
+      ) club
       cross join lateral (
-        select player.* from ${homeClubs} cross join lateral (
-          select ${playerColumns}
-          from ${users} where ${and(firstHomeClub, listed)} offset 0
-        ) player
-        where ${homeClubs.clubId} = local_club.club_id offset 0
+        select ${playerColumns}
+        from (select * from ${users} where ${users.firstClubId} = club_id offset 0) as ${users}
+        where ${listed} offset 0
       ) member
       ${onePage(paging)}`,
   );
 }
 
-/** Players who are here but whose club is elsewhere. Only the pages that reach them pay for this. */
+const atLocalClubs = (context: Context, search: Search): Promise<NearbyRow[]> =>
+  atClubs(context, search, search.local, search.place);
+
+/** Players who are here but whose club is elsewhere. Those clubs are found from the indexes alone. */
 function atFarClubs(context: Context, search: Search): Promise<NearbyRow[]> {
-  const { query, listed, local, place } = search;
-  const paging = inOrder(query);
+  const { query, indexed, local, place } = search;
   const stillAhead = reaches(query, sql`${NO_CLUB - 1}::int`, NIL_ID);
-  return rowsOf<NearbyRow>(
-    context,
-    sql`select *, ${paging.cursor} as cursor
-      from (
-        select ${playerColumns}, ${clubs.id} as club_id, ${clubJson} as club,
-          ${FAR_CLUBS} + ${place} as place
-        from ${users}
-        join ${homeClubs} on ${firstHomeClub}
-        join ${clubs} on ${clubs.id} = ${homeClubs.clubId}
-        where ${and(stillAhead, listed, sql`${local} is not true`)} offset 0
-      ) player
-      ${onePage(paging)}`,
+  const elsewhere = sql`${users.firstClubId} not in (select id from local_clubs)`;
+  const ofVisitors = indexed.map(
+    (here) =>
+      sql`select ${users.firstClubId} from ${users} where ${and(stillAhead, here, elsewhere)}`,
   );
+  const far = sql`${clubs.id} = any (array(
+    with local_clubs as (select ${clubs.id} from ${clubs} where ${local})
+    ${sql.join(ofVisitors, sql` union all `)}))`;
+  return atClubs(context, search, far, sql`(${FAR_CLUBS} + ${place})`);
 }
 
 /**
- * In a large city, the world's next most active players hold a full page of locals. Where they do
+ * In a large city, the world's next most active players with no club hold a full page of locals. Where they do
  * not, the area is small enough to read whole. The planner cannot tell the two cases apart.
  */
 async function withNoClub(context: Context, { query, listed }: Search): Promise<NearbyRow[]> {
@@ -108,20 +105,21 @@ async function withNoClub(context: Context, { query, listed }: Search): Promise<
   const [place, , played, id] = query.cursor ? readCursor(query.cursor, 4) : [];
   const byActivity = sql`-${users.recentMatches}, ${users.id}`;
   const beyond = Number(place) === NO_CLUB ? sql`(${byActivity}) > (${played}, ${id})` : sql`true`;
-  const clubless = sql`not exists (select 1 from ${homeClubs} where ${firstHomeClub} offset 0)`;
+  const clubless = isNull(users.firstClubId);
   const among = (players: SQL): Promise<NearbyRow[]> =>
     rowsOf<NearbyRow>(
       context,
       sql`select *, null as club, ${paging.cursor} as cursor
         from (
           select ${playerColumns}, ${NIL_ID} as club_id, ${NO_CLUB}::int as place
-          from ${players} as ${users} where ${and(listed, clubless)}
+          from ${players} as ${users} where ${and(listed, clubless)} offset 0
         ) player
         ${onePage(paging)}`,
     );
 
   const mostActive = await among(
-    sql`(select * from ${users} where ${beyond} order by ${byActivity} limit ${ACTIVE_PLAYERS_TRIED})`,
+    sql`(select * from ${users} where ${and(clubless, beyond)}
+      order by ${byActivity} limit ${ACTIVE_PLAYERS_TRIED})`,
   );
   return mostActive.length === paging.limit ? mostActive : among(sql`${users}`);
 }
@@ -164,6 +162,7 @@ export async function nearbyPlayers(
   const search: Search = {
     query,
     listed: and(around.players, ne(users.id, viewerId), meetableBy(viewerId)),
+    indexed: around.indexed,
     local: sql`(${own} or ${around.clubs})`,
     place: sql`(case when ${own} then -1 else ${metres} end)`,
   };

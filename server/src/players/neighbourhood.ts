@@ -14,6 +14,8 @@ export interface Neighbourhood {
   centre: Coordinates | null;
   /** A condition on `users`. */
   players: SQL | undefined;
+  /** Conditions that each read one index alone, and together cover at least these players. */
+  indexed: (SQL | undefined)[];
   /** A condition on `clubs`, for those at which most of these players will be. */
   clubs: SQL;
 }
@@ -24,13 +26,18 @@ export function neighbourhoodOf(viewer: UserRow, here: Coordinates | null): Neig
     eq(users.countryCode, viewer.countryCode),
     eq(users.cityKey, viewer.cityKey),
   );
-  if (!here) return { centre: city, players: sameCity, clubs: eq(clubs.cityKey, viewer.cityKey) };
+  if (!here) {
+    const inCity = eq(clubs.cityKey, viewer.cityKey);
+    return { centre: city, players: sameCity, indexed: [sameCity], clubs: inCity };
+  }
 
   const cityCentre = city && { lat: sql`${city.lat}::float8`, lng: sql`${city.lng}::float8` };
   const atHome = cityCentre ? within(here, HOME_CITY_KM, cityCentre) : undefined;
+  const unplaced = and(isNull(users.lat), sameCity, atHome);
   return {
     centre: here,
-    players: or(within(here, NEARBY_KM, users), and(isNull(users.lat), sameCity, atHome)),
+    players: or(within(here, NEARBY_KM, users), unplaced),
+    indexed: [inBoxAround(here, NEARBY_KM, users), unplaced],
     clubs: inBoxAround(here, NEARBY_KM, clubs),
   };
 }

@@ -1,5 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { ClubSummary } from '@squash/core/venues/api';
+import { users } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { clubs, homeClubs } from './tables';
@@ -22,6 +23,10 @@ export async function setHomeClubs(
   if ((await db.$count(clubs, inArray(clubs.id, chosen))) < chosen.length) {
     throw new Refusal(400, 'One of those clubs is not listed');
   }
+  await db
+    .update(users)
+    .set({ firstClubId: chosen[0] ?? null })
+    .where(eq(users.id, userId));
   await db.delete(homeClubs).where(eq(homeClubs.userId, userId));
   if (chosen.length === 0) return;
   await db
