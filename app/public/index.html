@@ -18,6 +18,33 @@
       #root {
         display: flex;
       }
+      :where([data-text]) {
+        box-sizing: border-box;
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+        margin: 0;
+        border: 0 solid;
+        font:
+          14px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        unicode-bidi: plaintext;
+      }
+      :where([data-text] [data-text]) {
+        font: inherit;
+        white-space: inherit;
+      }
+      [data-tappable]:active:not([aria-disabled]) {
+        opacity: 0.7;
+      }
     </style>
   </head>
   <body>

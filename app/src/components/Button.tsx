@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { edged, filled, inked } from '../theme/paint';
 import { usePalette } from '../theme/surface';
 import { colors, radius, space } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-export interface ButtonProps extends Omit<TappableProps, 'children' | 'onPress'> {
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
-  onPress: () => void;
   /** `primary` is gold: one to a screen. `link` is text alone. */
   kind?: 'primary' | 'raised' | 'outline' | 'danger' | 'link';
   icon?: IconName;
@@ -19,7 +19,6 @@ export interface ButtonProps extends Omit<TappableProps, 'children' | 'onPress'>
 
 export function Button({
   label,
-  onPress,
   kind = 'primary',
   icon,
   busy,
@@ -29,20 +28,26 @@ export function Button({
   ...rest
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const [color, backgroundColor, borderColor] = {
+  const looks = {
     primary: [colors.onAccent, colors.accent, colors.accent],
     raised: [palette.text, palette.raised, palette.raised],
     outline: [palette.text, colors.clear, colors.outline],
     danger: [palette.danger, colors.clear, palette.danger],
     link: [palette.accent, colors.clear, colors.clear],
-  }[kind];
+  } as const;
+  const [color, backgroundColor, borderColor] = looks[kind];
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={[styles.button, { backgroundColor, borderColor }, grow && styles.grow, style]}
+      style={[
+        styles.button,
+        filled(backgroundColor),
+        edged(borderColor),
+        grow && styles.grow,
+        style,
+      ]}
       {...rest}
     >
       {busy ? (
@@ -50,7 +55,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}
-      <Text style={[styles.label, { color }]}>{label}</Text>
+      <Text style={[styles.label, inked(color)]}>{label}</Text>
     </Tappable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { edged, filled } from '../theme/paint';
 import { Surface, usePalette } from '../theme/surface';
 import { colors, radius, space } from '../theme/theme';
 import { Tappable } from './Tappable';
@@ -14,13 +15,9 @@ export interface CardProps extends ViewProps {
 
 export function Card({ onPress, highlighted, style, ...rest }: CardProps): ReactNode {
   const { card, edge } = usePalette();
-  const look = [
-    styles.card,
-    { backgroundColor: card, borderColor: highlighted ? colors.accent : edge },
-    style,
-  ];
+  const look = [styles.card, filled(card), edged(highlighted ? colors.accent : edge), style];
   return onPress ? (
-    <Tappable onPress={() => onPress()} style={look} {...rest} />
+    <Tappable onPress={onPress} style={look} {...rest} />
   ) : (
     <View style={look} {...rest} />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { edged, filled, inked } from '../theme/paint';
 import { usePalette } from '../theme/surface';
 import { colors, radius, space } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
@@ -8,14 +9,13 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { useChosenInView } from './useChosenInView';
 
-interface ChipProps extends Omit<TappableProps, 'children' | 'onPress'> {
+interface ChipProps extends Omit<TappableProps, 'children'> {
   label: string;
   selected: boolean;
-  onPress: () => void;
   icon?: IconName;
 }
 
-export function Chip({ label, selected, onPress, icon, ...rest }: ChipProps): ReactNode {
+export function Chip({ label, selected, icon, ...rest }: ChipProps): ReactNode {
   const { card, text } = usePalette();
   const color = selected ? colors.onAccent : text;
   const checkable = rest.role !== 'button';
@@ -24,17 +24,11 @@ export function Chip({ label, selected, onPress, icon, ...rest }: ChipProps): Re
       role="checkbox"
       aria-checked={checkable ? selected : undefined}
       aria-label={label}
-      onPress={() => onPress()}
       style={styles.target}
       {...rest}
     >
-      <View
-        style={[
-          styles.chip,
-          selected ? styles.on : { backgroundColor: card, borderColor: colors.outline },
-        ]}
-      >
-        <Text variant="label" style={[styles.label, { color }]}>
+      <View style={[styles.chip, selected ? styles.on : [filled(card), edged(colors.outline)]]}>
+        <Text variant="label" style={[styles.label, inked(color)]}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={14} color={color} />}

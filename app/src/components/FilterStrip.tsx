@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { filled, inked } from '../theme/paint';
 import { colors, radius, space } from '../theme/theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -19,26 +20,29 @@ interface FilterStripProps {
   onReset: () => void;
 }
 
+const FilterOpener = memo(function FilterOpener({ name, label, active, onPress }: FilterButton) {
+  const color = active ? colors.onAccent : colors.text;
+  return (
+    <Tappable
+      aria-label={`${name}: ${label}`}
+      onPress={onPress}
+      style={[styles.filter, filled(active ? colors.accent : colors.raised)]}
+    >
+      <Text variant="label" numberOfLines={2} style={[styles.label, inked(color)]}>
+        {label}
+      </Text>
+      <Icon name="chevron-down" size={12} color={color} />
+    </Tappable>
+  );
+});
+
 export function FilterStrip({ filters, onReset }: FilterStripProps): ReactNode {
   return (
     <Card style={styles.strip}>
-      {filters.map(({ name, label, active, onPress }) => {
-        const color = active ? colors.onAccent : colors.text;
-        return (
-          <Tappable
-            key={name}
-            aria-label={`${name}: ${label}`}
-            onPress={() => onPress()}
-            style={[styles.filter, { backgroundColor: active ? colors.accent : colors.raised }]}
-          >
-            <Text variant="label" numberOfLines={2} style={[styles.label, { color }]}>
-              {label}
-            </Text>
-            <Icon name="chevron-down" size={12} color={color} />
-          </Tappable>
-        );
-      })}
-      <Tappable aria-label="Reset filters" onPress={() => onReset()} style={styles.reset}>
+      {filters.map((filter) => (
+        <FilterOpener key={filter.name} {...filter} />
+      ))}
+      <Tappable aria-label="Reset filters" onPress={onReset} style={styles.reset}>
         <Text variant="label" tone="accent">
           Reset
         </Text>

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { usePalette } from '../theme/surface';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color }: IconProps): ReactNode {
   const { accent } = usePalette();
   return <Ionicons name={name} size={size} color={color ?? accent} aria-hidden />;
-}
+});

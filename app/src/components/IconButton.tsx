@@ -6,11 +6,10 @@ import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-interface IconButtonProps extends Omit<TappableProps, 'children' | 'onPress'> {
+interface IconButtonProps extends Omit<TappableProps, 'children'> {
   icon: IconName;
   /** What a screen reader says. */
   label: string;
-  onPress: () => void;
   color?: string;
   filled?: boolean;
   count?: number;
@@ -19,7 +18,6 @@ interface IconButtonProps extends Omit<TappableProps, 'children' | 'onPress'> {
 export function IconButton({
   icon,
   label,
-  onPress,
   color,
   filled,
   count = 0,
@@ -30,7 +28,6 @@ export function IconButton({
   return (
     <Tappable
       aria-label={label}
-      onPress={() => onPress()}
       style={[styles.button, filled && { backgroundColor: card }, style]}
       {...rest}
     >

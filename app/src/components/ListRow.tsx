@@ -59,7 +59,7 @@ export function ListRow({
   return (
     <Card highlighted={highlighted} style={styles.card}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.main}>
+        <Tappable onPress={onPress} style={styles.main}>
           {content}
         </Tappable>
       ) : (

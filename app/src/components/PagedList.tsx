@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Column } from './layout';
-import { PageFrame, usePageMargins, usePullToRefresh } from './pageFrame';
+import { useListSpacing } from './listSpacing';
+import { PageFrame, usePullToRefresh } from './pageFrame';
 import {
   EmptyState,
   ErrorState,
@@ -53,7 +54,7 @@ export function PagedList<Item>({
   footer,
   heavyRows,
 }: PagedListProps<Item>): ReactNode {
-  const margins = usePageMargins();
+  const spacing = useListSpacing();
   const refreshControl = usePullToRefresh(query.refetch);
   const { items, error } = query;
 
@@ -82,7 +83,7 @@ export function PagedList<Item>({
         onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={margins}
+        {...spacing}
       />
     </PageFrame>
   );

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { filled, inked } from '../theme/paint';
 import { colors, radius, space } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -24,17 +25,30 @@ interface PillProps {
 }
 
 /** A status or a short fact. It cannot be tapped: `Chip` can. */
-export function Pill({ label, tone = 'plain', icon, mono }: PillProps): ReactNode {
+export const Pill = memo(function Pill({
+  label,
+  tone = 'plain',
+  icon,
+  mono,
+}: PillProps): ReactNode {
   const [color, backgroundColor] = TONES[tone];
+  const ground = [styles.pill, filled(backgroundColor)];
+  const words = (
+    <Text
+      variant={mono ? 'mono' : 'label'}
+      style={[styles.label, inked(color), icon ? styles.beside : ground]}
+    >
+      {label}
+    </Text>
+  );
+  if (!icon) return words;
   return (
-    <View style={[styles.pill, { backgroundColor }]}>
-      {icon && <Icon name={icon} size={12} color={color} />}
-      <Text variant={mono ? 'mono' : 'label'} style={[styles.label, { color }]}>
-        {label}
-      </Text>
+    <View style={[ground, styles.row]}>
+      <Icon name={icon} size={12} color={color} />
+      {words}
     </View>
   );
-}
+});
 
 /** Marks a made-up demo record. */
 export function SampleTag(): ReactNode {
@@ -43,14 +57,13 @@ export function SampleTag(): ReactNode {
 
 const styles = StyleSheet.create({
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
-  label: { flexShrink: 1, fontSize: 12, lineHeight: 18 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  beside: { flexShrink: 1 },
+  label: { fontSize: 12, lineHeight: 18 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../theme/surface';
@@ -8,9 +8,9 @@ import { Row } from './layout';
 import { Text } from './Text';
 
 /** Dims the screen behind an overlay. A tap on it closes the overlay. */
-export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+export const Scrim = memo(function Scrim({ onPress }: { onPress: () => void }) {
   return <Pressable aria-hidden tabIndex={-1} onPress={() => onPress()} style={styles.scrim} />;
-}
+});
 
 interface SheetProps {
   title: string;
@@ -20,7 +20,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function SheetTitle({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
+export const SheetTitle = memo(function SheetTitle({
+  title,
+  onClose,
+}: Pick<SheetProps, 'title' | 'onClose'>) {
   return (
     <Row spread>
       <Text variant="heading" role="heading" style={styles.title}>
@@ -29,7 +32,7 @@ export function SheetTitle({ title, onClose }: Pick<SheetProps, 'title' | 'onClo
       <IconButton icon="close" label="Close" onPress={onClose} />
     </Row>
   );
-}
+});
 
 /** A panel over the foot of the screen, open while it is rendered. Long content needs a scroller. */
 export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode {

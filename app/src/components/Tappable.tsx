@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '../theme/theme';
 
-export interface TappableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
+export interface TappableProps extends ViewProps {
+  onPress: () => void;
+  disabled?: boolean;
+  /** In a browser, act as the finger lifts, as a phone always does, and leave the focus where it is. */
+  instant?: boolean;
 }
 
 /** The base of every control: a role, a thumb-sized target, and pressed and disabled looks. */
-export function Tappable({ style, disabled, ...rest }: TappableProps): ReactNode {
+export function Tappable({
+  style,
+  disabled,
+  onPress,
+  instant: _,
+  ...rest
+}: TappableProps): ReactNode {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,24 +1,18 @@
-import type { ReactNode } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { inked } from '../theme/paint';
 import { usePalette } from '../theme/surface';
 import { typography } from '../theme/theme';
+import { BareText, type BareTextProps } from './BareText';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BareTextProps {
   variant?: keyof typeof typography;
   tone?: 'text' | 'quiet' | 'accent' | 'danger';
 }
 
-export function Text({ variant = 'body', tone = 'text', style, ...rest }: TextProps): ReactNode {
-  const color = usePalette()[tone];
-  return <NativeText style={[styles.text, typography[variant], { color }, style]} {...rest} />;
-}
+const variants = StyleSheet.create(typography);
 
-// Makes a browser size text as a phone does: it gives way only when told to, and long words break.
-const styles = StyleSheet.create({
-  text: Platform.select({ web: { flexShrink: 0, minWidth: 0, maxWidth: '100%' }, default: {} }),
+export const Text = memo(function Text(props: TextProps) {
+  const { variant = 'body', tone = 'text', style, ...rest } = props;
+  return <BareText style={[variants[variant], inked(usePalette()[tone]), style]} {...rest} />;
 });

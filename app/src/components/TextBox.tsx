@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -49,7 +49,7 @@ export function TextBox({ label, invalid, style, ...rest }: TextBoxProps): React
   );
 }
 
-export function SearchBox(props: TextBoxProps): ReactNode {
+export const SearchBox = memo(function SearchBox(props: TextBoxProps) {
   return (
     <TextBox
       placeholder={props.label}
@@ -62,7 +62,7 @@ export function SearchBox(props: TextBoxProps): ReactNode {
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Under 16 px, Safari on a phone zooms in on the field.

@@ -50,5 +50,5 @@ export function ChatThread({ chat, empty, header, isOwn }: ChatThreadProps): Rea
 
 const styles = StyleSheet.create({
   header: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  content: { ...column, gap: space.sm, padding: space.lg },
+  content: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -25,6 +25,7 @@ export function MessageBubble({ message, own }: { message: ChatMessage; own: boo
 const styles = StyleSheet.create({
   bubble: {
     gap: 2,
+    marginVertical: space.xs,
     maxWidth: '85%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

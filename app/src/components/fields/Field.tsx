@@ -60,7 +60,7 @@ export function Chooser({
     <Row>
       <Tappable
         aria-label={`${label}: ${text || placeholder}`}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[useInputLook(invalid), styles.chooser]}
       >
         <Text tone={text ? 'text' : 'quiet'} style={styles.text}>

@@ -9,7 +9,8 @@ import { HeadlineCard } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { Column } from '../../components/layout';
 import { Page } from '../../components/Page';
-import { PageFrame, usePageMargins } from '../../components/pageFrame';
+import { useListSpacing } from '../../components/listSpacing';
+import { PageFrame } from '../../components/pageFrame';
 import { EmptyState, ErrorText } from '../../components/states';
 import { Text } from '../../components/Text';
 import { openPath, useAppNavigation } from '../../navigation/navigate';
@@ -56,7 +57,7 @@ function headlineOf({ committed, created, updated }: ReviewedImport['report']): 
 }
 
 function Report({ request, report }: ReviewedImport): ReactNode {
-  const margins = usePageMargins();
+  const spacing = useListSpacing();
   const sections = useMemo(() => reportSections(report), [report]);
   const [chosen, choose] = useState<SectionName>();
   const section = sections.find(({ name }) => name === chosen) ?? sections[0];
@@ -94,7 +95,7 @@ function Report({ request, report }: ReviewedImport): ReactNode {
         keyExtractor={(_, index) => `${section?.name}/${index}`}
         renderItem={({ item }) => <ReportRow line={item} section={section?.name ?? 'created'} />}
         ListHeaderComponent={header}
-        contentContainerStyle={margins}
+        {...spacing}
       />
     </PageFrame>
   );

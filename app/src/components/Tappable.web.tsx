@@ -1,0 +1,54 @@
+import type { KeyboardEvent, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { TOUCH_TARGET } from '../theme/theme';
+import type { TappableProps } from './Tappable';
+import { usePressOnRelease } from './usePressOnRelease';
+
+/** index.html gives these their pressed look. */
+const MARK = { tappable: '' };
+
+/** A button element answers to keys by itself. */
+function clickOnKey(event: KeyboardEvent<HTMLElement>): void {
+  if (event.target !== event.currentTarget || !['Enter', ' '].includes(event.key)) return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
+
+/** Holds no state: `Pressable` would be drawn again for each hover, focus and press before the click. */
+export function Tappable({
+  role = 'button',
+  style,
+  disabled,
+  onPress,
+  instant,
+  ...rest
+}: TappableProps): ReactNode {
+  const onRelease = usePressOnRelease(onPress);
+  const browserProps: object = {
+    ...(instant && !disabled && onRelease),
+    dataSet: MARK,
+    onClick: disabled ? undefined : () => onPress(),
+    onKeyDown: role === 'button' ? undefined : clickOnKey,
+  };
+  return (
+    <View
+      role={role}
+      aria-disabled={disabled}
+      tabIndex={disabled ? -1 : 0}
+      style={[styles.target, style, disabled && styles.disabled]}
+      {...browserProps}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    cursor: 'pointer',
+    touchAction: 'manipulation',
+    userSelect: 'none',
+  } as ViewStyle,
+  disabled: { opacity: 0.5, cursor: 'auto' },
+});
