@@ -44,6 +44,30 @@ test.describe('signed out', () => {
     expect(await marker.storedEvents()).toHaveLength(16);
   });
 
+  test('a tap or a long press is one point, and a swipe is none', async () => {
+    const { page } = marker;
+    const box = (await marker.point('A').boundingBox())!;
+    const at = { x: box.x + box.width / 2, y: box.y + 150 };
+    const devtools = await page.context().newCDPSession(page);
+    const touch = (type, ...touchPoints) =>
+      devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+    await marker.point('A').tap();
+    await marker.expectScore(1, 0);
+
+    await touch('touchStart', at);
+    await page.waitForTimeout(1200);
+    await touch('touchEnd');
+    await marker.expectScore(2, 0);
+
+    await touch('touchStart', at);
+    for (const down of [20, 60, 100]) await touch('touchMove', { ...at, y: at.y + down });
+    await touch('touchEnd');
+    await marker.button('Let').tap();
+    await expect(marker.call).toContainText('Yes let, 2–love');
+    expect(await marker.storedEvents()).toHaveLength(3);
+  });
+
   test('undo at 11–10 restores score, server and box together', async () => {
     await marker.play(pointsTo(10, 10));
     await expect(marker.call).toContainText('10-all, a player must win by two');

@@ -1,18 +1,23 @@
+import { markerCall } from '@squash/core/scoring/calls';
+import { rallyWinner } from '@squash/core/scoring/events';
+import type { PlayerNames } from '@squash/core/scoring/format';
+import { shortNames } from '@squash/core/scoring/shortNames';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { stateOf } from '../../services/scoring/phoneMatch';
 import { colors } from '../../theme/theme';
-
-interface CallLineProps {
-  call: string;
-  /** Changes with each event, so that two lets in a row are both announced. */
-  turn: number;
-  compact: boolean;
-}
+import { useShownMatch } from './shownMatch';
 
 /** Always two lines high: a long call must not move the targets under the marker's thumb. */
-export function CallLine({ call, turn, compact }: CallLineProps): ReactNode {
+export function CallLine({ names, compact }: { names: PlayerNames; compact: boolean }): ReactNode {
+  const match = useShownMatch();
+  const call = markerCall(stateOf(match), shortNames(names));
+  const turn = match.events.length;
   useEffect(() => AccessibilityInfo.announceForAccessibility(call), [call, turn]);
+  // A browser announces only what changes, and two lets in a row have the same words.
+  const last = match.events.at(-1);
+  const mayRepeat = last !== undefined && !rallyWinner(last.outcome);
   return (
     <View
       testID="call"
@@ -20,12 +25,12 @@ export function CallLine({ call, turn, compact }: CallLineProps): ReactNode {
       style={[styles.line, compact && styles.shortLine]}
     >
       <Text
-        key={turn}
+        key={mayRepeat ? turn : 'rally'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.1}
         style={[styles.call, compact && styles.smallCall]}
       >
-        “{call}”
+        {`“${call}”`}
       </Text>
     </View>
   );

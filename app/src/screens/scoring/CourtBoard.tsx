@@ -1,5 +1,4 @@
 import type { PlayerNames } from '@squash/core/scoring/format';
-import type { MatchState } from '@squash/core/scoring/replay';
 import { scoreSheet } from '@squash/core/scoring/scoreSheet';
 import { countRallies } from '@squash/core/scoring/statistics';
 import { clockText, readTimer, type CourtTimer } from '@squash/core/scoring/timers';
@@ -10,8 +9,10 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { setTimer } from '../../services/scoring/actions';
+import { stateOf } from '../../services/scoring/phoneMatch';
 import { colors, radius, space } from '../../theme/theme';
 import { SheetLine, useMarksAcross } from './SheetLine';
+import { useTrailingMatch } from './shownMatch';
 import { useNow } from './useNow';
 
 /** Buzzes and speaks when the timer moves on, since the marker is not looking at it. */
@@ -47,36 +48,34 @@ function Countdown({ timer, onStop }: { timer: CourtTimer; onStop: () => void })
   );
 }
 
-function RunningSheet({ state, names }: { state: MatchState; names: PlayerNames }): ReactNode {
+function LatestMarks({ names, across }: { names: PlayerNames; across: number }): ReactNode {
+  const marks = scoreSheet(stateOf(useTrailingMatch())).at(-1)?.marks ?? [];
+  return <SheetLine marks={marks.slice(-across)} names={names} />;
+}
+
+function RunningSheet({ names }: { names: PlayerNames }): ReactNode {
   const [across, onLayout] = useMarksAcross();
-  const marks = scoreSheet(state).at(-1)?.marks ?? [];
   return (
     <View onLayout={onLayout}>
-      <SheetLine marks={marks.slice(-across)} names={names} />
+      <LatestMarks names={names} across={across} />
     </View>
   );
 }
 
-interface CourtBoardProps {
+interface BoardProps {
   matchId: string;
-  state: MatchState;
   names: PlayerNames;
   timer: CourtTimer | null;
+  begun: boolean;
 }
 
-/** One box of fixed height for the warm-up, a timer or the latest marks. It never covers a target. */
-export const CourtBoard = memo(function CourtBoard({
-  matchId,
-  state,
-  names,
-  timer,
-}: CourtBoardProps) {
-  let content = <RunningSheet state={state} names={names} />;
+const Board = memo(function Board({ matchId, names, timer, begun }: BoardProps) {
+  let content = <RunningSheet names={names} />;
   if (timer) {
     content = (
       <Countdown key={timer.startedAt} timer={timer} onStop={() => setTimer(matchId, null)} />
     );
-  } else if (state.games.length === 0 && !state.winner && countRallies(state) === 0) {
+  } else if (!begun) {
     content = (
       <Button
         kind="link"
@@ -88,6 +87,14 @@ export const CourtBoard = memo(function CourtBoard({
   }
   return <View style={[styles.board, timer && styles.timing]}>{content}</View>;
 });
+
+/** One box of fixed height for the warm-up, a timer or the latest marks. It never covers a target. */
+export function CourtBoard({ names }: { names: PlayerNames }): ReactNode {
+  const match = useTrailingMatch();
+  const state = stateOf(match);
+  const begun = state.games.length > 0 || state.winner !== null || countRallies(state) > 0;
+  return <Board matchId={match.id} names={names} timer={match.timer} begun={begun} />;
+}
 
 const styles = StyleSheet.create({
   board: {

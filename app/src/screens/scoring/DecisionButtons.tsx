@@ -15,7 +15,13 @@ interface AppealButtonsProps {
 /** The answers to one player's appeal: a stroke to them, or no let and the rally to the opponent. */
 export const AppealButtons = memo(function AppealButtons(props: AppealButtonsProps) {
   const { player, name, disabled, onMark } = props;
-  const shared = { kind: 'raised', grow: true, disabled, style: styles.appeal } as const;
+  const shared = {
+    kind: 'raised',
+    grow: true,
+    instant: true,
+    disabled,
+    style: styles.appeal,
+  } as const;
   return (
     <View style={styles.row}>
       <Button
@@ -34,7 +40,7 @@ export const AppealButtons = memo(function AppealButtons(props: AppealButtonsPro
   );
 });
 
-interface RallyButtonsProps {
+export interface RallyButtonsProps {
   over: boolean;
   mayUndo: boolean;
   onMark: OnMark;
@@ -46,6 +52,7 @@ export const RallyButtons = memo(function RallyButtons(props: RallyButtonsProps)
   return (
     <View style={styles.row}>
       <Button
+        instant
         kind="outline"
         icon="arrow-undo"
         label="Undo"
@@ -54,6 +61,7 @@ export const RallyButtons = memo(function RallyButtons(props: RallyButtonsProps)
         style={styles.undo}
       />
       <Button
+        instant
         label={over ? 'Finalise' : 'Let'}
         onPress={over ? onFinalise : () => onMark({ outcome: 'let' })}
         style={styles.main}

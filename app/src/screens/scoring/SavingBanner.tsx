@@ -10,7 +10,9 @@ import { useCircumstances } from '../../services/scoring/hooks';
 import { matchStore, uploadQueue } from '../../services/scoring/phone';
 import { stateOf, type PhoneMatch } from '../../services/scoring/phoneMatch';
 import type { Circumstances } from '../../services/scoring/uploadState';
+import { filled, inked } from '../../theme/paint';
 import { colors, space } from '../../theme/theme';
+import { useTrailingMatch } from './shownMatch';
 
 const TONES = {
   calm: { color: colors.quiet, backgroundColor: colors.card },
@@ -64,15 +66,16 @@ function noticeFor(
 }
 
 /** Always there, so that losing the signal changes its words and moves nothing. */
-export function SavingBanner({ match }: { match: PhoneMatch }): ReactNode {
+export function SavingBanner(): ReactNode {
+  const match = useTrailingMatch();
   const circumstances = useCircumstances(match.id);
   useUnloadWarning(circumstances.unsaved);
   const { tone, icon, text, retry } = noticeFor(match, circumstances);
   const { color, backgroundColor } = TONES[tone];
   const line = (
-    <View testID="saving-banner" style={[styles.banner, { backgroundColor }]}>
+    <View testID="saving-banner" style={[styles.banner, filled(backgroundColor)]}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="label" maxFontSizeMultiplier={1.3} style={[styles.text, { color }]}>
+      <Text variant="label" maxFontSizeMultiplier={1.3} style={[styles.text, inked(color)]}>
         {text}
       </Text>
     </View>

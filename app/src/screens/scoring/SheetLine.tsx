@@ -19,6 +19,25 @@ export function useMarksAcross(): [number, (event: LayoutChangeEvent) => void] {
   return [across, onLayout];
 }
 
+const NameColumn = memo(function NameColumn(names: PlayerNames) {
+  return (
+    <View style={styles.names}>
+      {PLAYER_KEYS.map((player) => (
+        <Text
+          key={player}
+          variant="label"
+          tone="accent"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.name}
+        >
+          {names[player]}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
 const MarkColumn = memo(function MarkColumn({ player, text, note }: Omit<SheetMark, 'seq'>) {
   return (
     <View style={styles.column}>
@@ -52,20 +71,7 @@ export function SheetLine({ marks, names }: { marks: SheetMark[]; names: PlayerN
       aria-label={`Score sheet: ${spoken.join(', ')}`}
       style={styles.line}
     >
-      <View style={styles.names}>
-        {PLAYER_KEYS.map((player) => (
-          <Text
-            key={player}
-            variant="label"
-            tone="accent"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.name}
-          >
-            {shortNames(names)[player]}
-          </Text>
-        ))}
-      </View>
+      <NameColumn {...shortNames(names)} />
       {marks.map(({ seq, ...mark }) => (
         <MarkColumn key={seq} {...mark} />
       ))}

@@ -84,7 +84,7 @@ it('shows a write that failed until one succeeds', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(full).mockRejectedValueOnce(full);
   await tap(/^Point A/);
   await tap(/Not saved/);
-  expect(screen.getByText(/1 rally saved on this phone/)).toBeTruthy();
+  expect(await screen.findByText(/1 rally saved on this phone/)).toBeTruthy();
 });
 
 it('offers recent opponents offline, and uploads on reconnecting', async () => {
@@ -97,7 +97,7 @@ it('offers recent opponents offline, and uploads on reconnecting', async () => {
   await tap(/Meera Nair/);
   await tap('Start match');
   await tap(/^Point A/);
-  expect(screen.getByText('Offline · 1 rally saved on this phone')).toBeTruthy();
+  expect(await screen.findByText('Offline · 1 rally saved on this phone')).toBeTruthy();
   await retireB('Meera Nair');
   expect(screen.getByText('Saved here')).toBeTruthy();
   expect(fakeApi.callsTo(matchesApi.setUp)).toEqual([]);
