@@ -75,6 +75,7 @@ test('a parent narrows the calendar by city, category and date', async ({ server
   await expectCards(page, 'Deccan Juniors', 'Harbour Masters');
 
   await test.step('the address carries the filters to a stranger', async () => {
+    await expect(page).toHaveURL(/when=quarter/);
     const stranger = await openAs(null, `/tournaments${new URL(page.url()).search}`);
     await expectCards(stranger, 'Deccan Juniors', 'Harbour Masters');
   });
@@ -131,6 +132,29 @@ test('the list scrolls on through the season and through the past', async ({ ser
       await expect(page.getByText(last, { exact: true })).toBeVisible({ timeout: 200 });
     }).toPass({ intervals: [100] });
   }
+});
+
+test('a new filter replaces every card, however far the list was scrolled', async ({
+  server,
+  openAs,
+}) => {
+  const daily = Array.from({ length: 60 }, (_, day) =>
+    event(`Daily ${day + 1}`, day % 2 ? 'Pune' : 'Delhi', shiftDay('2031-02-01', day)),
+  );
+  await publish(server, daily);
+  const page = await openAs(null, '/tournaments');
+  await expect(async () => {
+    await page.getByTestId('tournament-list').evaluate((list) => (list.scrollTop += 1500));
+    await expect(page.getByText('Daily 60')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+
+  await press(page, /^City: /);
+  // A keyboard can tick it too.
+  await page.getByRole('checkbox', { name: 'Pune, 30' }).press('Space');
+  await press(page, 'Show 30 tournaments');
+  await expect(page.getByText('Daily 2', { exact: true })).toBeInViewport();
+  await expect(cards(page).filter({ hasText: 'Delhi' })).toHaveCount(0);
+  await expect(cards(page).nth(9)).toContainText('Daily 20');
 });
 
 test('the season reopens and filters with no network', async ({ server, openAs }) => {

@@ -53,7 +53,7 @@ export function useCalendar(choices: Choices): Calendar {
   const viewpoint = useMemo(() => ({ now, watched: ids }), [now, ids]);
 
   const needsServer = !seasonAnswers(filter, season);
-  const pages = useApiPages(list, { query: filter }, { enabled: needsServer });
+  const pages = useApiPages(list, { query: needsServer ? filter : {} }, { enabled: needsServer });
   const partial = needsServer && !filter.past && pages.isLoadingError && listings !== undefined;
   const fromServer = needsServer && !partial;
   const awaitsWatchList = filter.watching && watchList.data === undefined;
@@ -79,7 +79,7 @@ export function useCalendar(choices: Choices): Calendar {
 }
 
 function useServerCounts({ filter, season }: Calendar, enabled: boolean): OptionCounts | undefined {
-  const query = { ...filter, today: season.today };
+  const query = enabled ? { ...filter, today: season.today } : {};
   return useApiQuery(counts, { query }, { enabled, keepPrevious: true }).data;
 }
 

@@ -1,104 +1,128 @@
-import { monthHeading, sameMonth } from '@squash/core/tournaments/days';
-import type { StoredTournament } from '@squash/core/tournaments/tournament';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { toAddress } from '@squash/core/tournaments/choices';
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTrailing } from '../../components/afterPaint';
 import { Button } from '../../components/Button';
 import { usePageMargins, usePullToRefresh } from '../../components/pageFrame';
 import { ErrorState, Loading, Skeleton } from '../../components/states';
-import { Text } from '../../components/Text';
-import { useSession } from '../../context/session';
 import { type Calendar, reloadCalendar } from '../../services/tournamentsCalendar';
 import { space } from '../../theme/theme';
+import { CalendarRow } from './CalendarRow';
 import { SeasonAge, SeasonNotice } from './SeasonNotice';
-import { TournamentCard } from './TournamentCard';
 
-/** A new filter paints one screenful first, however many rows the last one had drawn. */
-const FIRST_ROWS = 5;
+/** These fill a phone's screen, and are drawn at once. The rest follow. */
+const FIRST_PLACES = [0, 1, 2, 3, 4];
+const FIRST_REACH = 12;
 const MORE_ROWS = 10;
+
+/** Lets the top of the list change without the list around it being drawn again. */
+const Top = createContext<ReactNode>(null);
+const TopSlot = (): ReactNode => use(Top);
+
+const filterKeyOf = ({ choices }: Calendar): string => JSON.stringify(toAddress(choices));
+
+function ListEnd({ calendar }: { calendar: Calendar }): ReactNode {
+  const { tournaments, hasMore, error, fromServer, season, loadMore } = calendar;
+  if (!hasMore) return tournaments && !fromServer && <SeasonAge season={season} />;
+  if (!error) return <Loading />;
+  return <Button kind="link" label="Could not load more. Try again" onPress={loadMore} />;
+}
+
+const Scroller = memo(function Scroller(props: { ref: Ref<FlatList>; calendar: Calendar }) {
+  const { ref, calendar } = props;
+  const { tournaments = [], hasMore } = calendar;
+  // However far the last filter was scrolled, a new one starts with a few rows.
+  const filterKey = filterKeyOf(calendar);
+  const [reach, setReach] = useState({ filterKey, rows: FIRST_REACH });
+  if (reach.filterKey !== filterKey) setReach({ filterKey, rows: FIRST_REACH });
+  const allDrawn = reach.rows >= tournaments.length;
+  const showMore = (): void => {
+    if (!allDrawn || hasMore)
+      setReach({ filterKey, rows: Math.min(reach.rows, tournaments.length) + MORE_ROWS });
+    if (allDrawn && hasMore) calendar.loadMore();
+  };
+  return (
+    <FlatList
+      ref={ref}
+      testID="tournament-list"
+      data={tournaments.slice(FIRST_PLACES.length, reach.rows)}
+      // By place, so that a new filter refills the cards instead of building new ones.
+      keyExtractor={(_, index) => `${index}`}
+      renderItem={({ index }) => (
+        <CalendarRow calendar={calendar} place={FIRST_PLACES.length + index} />
+      )}
+      ListHeaderComponent={TopSlot}
+      ListFooterComponent={allDrawn ? <ListEnd calendar={calendar} /> : null}
+      maxToRenderPerBatch={5}
+      windowSize={7}
+      onEndReached={showMore}
+      onEndReachedThreshold={1}
+      refreshControl={usePullToRefresh(reloadCalendar)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={styles.scroller}
+      contentContainerStyle={[usePageMargins(), styles.list]}
+    />
+  );
+});
 
 interface CalendarListProps {
   calendar: Calendar;
   /** Shown only once it is certain that nothing matches. */
   empty: ReactElement;
+  /** A sheet hides all but the first card, so the others can wait. */
+  covered?: boolean;
 }
 
 /** Cards under month headings, with endless scroll and pull to refresh. */
-export function CalendarList({ calendar, empty }: CalendarListProps): ReactNode {
-  const { choices, tournaments, error, season, viewpoint, hasMore } = calendar;
-  const { user } = useSession();
-  const margins = usePageMargins();
-  const refreshControl = usePullToRefresh(reloadCalendar);
-  const list = useRef<FlatList<StoredTournament>>(null);
-
-  const filterKey = JSON.stringify(choices);
-  const [reach, setReach] = useState({ filterKey, rows: FIRST_ROWS });
-  if (reach.filterKey !== filterKey) setReach({ filterKey, rows: FIRST_ROWS });
+export function CalendarList({ calendar, empty, covered }: CalendarListProps): ReactNode {
+  const { tournaments, error } = calendar;
+  const trailing = useTrailing(calendar);
+  const { height } = useWindowDimensions();
+  const list = useRef<FlatList>(null);
+  const filterKey = filterKeyOf(calendar);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
-  const rows = tournaments?.slice(0, reach.rows) ?? [];
-  const allDrawn = rows.length === (tournaments?.length ?? 0);
-  const showMore = (): void => {
-    if (rows.length === 0 || (allDrawn && !hasMore)) return;
-    setReach({ filterKey, rows: rows.length + MORE_ROWS });
-    if (allDrawn) calendar.loadMore();
-  };
-
-  let blank = empty;
-  if (!tournaments) {
-    blank = error ? <ErrorState error={error} onRetry={reloadCalendar} /> : <Skeleton rows={5} />;
+  let rows: ReactNode = FIRST_PLACES.map((place) => (
+    <CalendarRow key={place} calendar={covered && place > 0 ? trailing : calendar} place={place} />
+  ));
+  if (tournaments?.length === 0) rows = empty;
+  else if (!tournaments) {
+    rows = error ? <ErrorState error={error} onRetry={reloadCalendar} /> : <Skeleton rows={5} />;
   }
 
-  let footer: ReactNode = null;
-  if (allDrawn && hasMore) {
-    footer = error ? (
-      <Button kind="link" label="Could not load more. Try again" onPress={calendar.loadMore} />
-    ) : (
-      <Loading />
-    );
-  } else if (allDrawn && tournaments && !calendar.fromServer)
-    footer = <SeasonAge season={season} />;
-
-  const preferred = choices.category.length > 0 || !user ? choices.category : user.categories;
-  return (
-    <FlatList
-      ref={list}
-      testID="tournament-list"
-      data={rows}
-      // By place, so that a new filter refills the cards on screen instead of building new ones.
-      keyExtractor={(_, place) => `${place}`}
-      renderItem={({ item, index }) => (
-        <>
-          {!sameMonth(item.startDate, rows[index - 1]?.startDate ?? '') && (
-            <Text variant="heading" role="heading" aria-level={2} style={styles.month}>
-              {monthHeading(item.startDate)}
-            </Text>
-          )}
-          <TournamentCard
-            tournament={item}
-            now={viewpoint.now}
-            watched={viewpoint.watched.has(item.id)}
-            preferred={preferred}
-            country={choices.country ?? user?.countryCode}
-          />
-        </>
+  // The last filter's later rows are kept out of sight until they are replaced.
+  const outdated = !covered && filterKeyOf(trailing) !== filterKey;
+  const top = (
+    <View style={outdated && { minHeight: height }}>
+      {tournaments && error && (
+        <View style={styles.notice}>
+          <SeasonNotice calendar={calendar} />
+        </View>
       )}
-      ListHeaderComponent={tournaments && error ? <SeasonNotice calendar={calendar} /> : null}
-      ListEmptyComponent={blank}
-      ListFooterComponent={<>{footer}</>}
-      initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={FIRST_ROWS}
-      windowSize={7}
-      onEndReached={showMore}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[margins, styles.list]}
-    />
+      {rows}
+    </View>
+  );
+  return (
+    <Top value={top}>
+      <Scroller ref={list} calendar={trailing} />
+    </Top>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10, paddingTop: space.xs },
-  month: { marginBottom: space.sm },
+  // Its height is what the page leaves, so the rows need not be measured to find it.
+  scroller: { flexBasis: 0 },
+  list: { gap: 0, paddingTop: space.xs },
+  notice: { marginBottom: space.md },
 });

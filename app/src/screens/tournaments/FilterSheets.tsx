@@ -3,7 +3,7 @@ import { cityKey, citySearch } from '@squash/core/places/cityKey';
 import { countryName } from '@squash/core/places/countries';
 import { MAX_FILTER_CITIES, type OptionCounts } from '@squash/core/tournaments/api';
 import type { Choices } from '@squash/core/tournaments/choices';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Chooser, Field } from '../../components/fields/Field';
 import { type Option, toggled } from '../../components/option';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -67,6 +67,19 @@ function cityOptions(
   );
 }
 
+const CountryField = memo(function CountryField(props: { country?: string; onPress: () => void }) {
+  return (
+    <Field label="Country">
+      <Chooser
+        label="Country"
+        text={props.country ? countryName(props.country) : 'Anywhere'}
+        placeholder="Anywhere"
+        onPress={props.onPress}
+      />
+    </Field>
+  );
+});
+
 function CitySheet({
   calendar,
   choose,
@@ -101,16 +114,7 @@ function CitySheet({
     <OptionSheet
       multiple
       title="City"
-      header={
-        <Field label="Country">
-          <Chooser
-            label="Country"
-            text={country ? countryName(country) : 'Anywhere'}
-            placeholder="Anywhere"
-            onPress={onChangeCountry}
-          />
-        </Field>
-      }
+      header={<CountryField country={country} onPress={onChangeCountry} />}
       searchLabel="Search cities"
       onSearch={setSearch}
       options={options}
@@ -127,28 +131,34 @@ function CitySheet({
 /** Cities, with the country one step behind them. */
 export function PlaceSheet(props: FilterSheetProps): ReactNode {
   const [choosingCountry, setChoosingCountry] = useState(false);
+  const changeCountry = useCallback(() => setChoosingCountry(true), []);
   return choosingCountry ? (
     <CountrySheet {...props} onClose={() => setChoosingCountry(false)} />
   ) : (
-    <CitySheet {...props} onChangeCountry={() => setChoosingCountry(true)} />
+    <CitySheet {...props} onChangeCountry={changeCountry} />
   );
 }
 
 export function CategorySheet({ calendar, choose, onClose }: FilterSheetProps): ReactNode {
   const { category: chosen } = calendar.choices;
   const counts = useOptionCounts(calendar);
-  return (
-    <OptionSheet
-      multiple
-      title="Category"
-      options={CATEGORY_GROUPS.flatMap(({ title, categories }) =>
+  const options = useMemo(
+    () =>
+      CATEGORY_GROUPS.flatMap(({ title, categories }) =>
         categories.map((value) => ({
           value,
           label: categoryLabel(value),
           group: title,
           count: counts && (counts.categories[value] ?? 0),
         })),
-      )}
+      ),
+    [counts],
+  );
+  return (
+    <OptionSheet
+      multiple
+      title="Category"
+      options={options}
       selected={chosen}
       doneLabel={showLabel(calendar)}
       onPick={(code) => choose({ category: sortCategories(toggled(chosen, code)) })}

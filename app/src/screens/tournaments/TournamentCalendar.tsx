@@ -4,7 +4,7 @@ import {
   datesLabel,
   placeLabel,
 } from '@squash/core/tournaments/choices';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { FilterStrip } from '../../components/FilterStrip';
@@ -57,6 +57,15 @@ function FilteredCalendar({ choices, choose, reset }: ChoiceControls): ReactNode
     setSearching(false);
     choose({ q: '' });
   };
+  const open = useMemo(
+    () => ({
+      place: () => setSheet('place'),
+      category: () => setSheet('category'),
+      date: () => setSheet('date'),
+    }),
+    [],
+  );
+  const closeSheet = useCallback(() => setSheet(null), []);
   const OpenSheet = sheet && SHEETS[sheet];
 
   return (
@@ -82,19 +91,19 @@ function FilteredCalendar({ choices, choose, reset }: ChoiceControls): ReactNode
               name: 'City',
               label: placeLabel(choices),
               active: choices.city.length > 0,
-              onPress: () => setSheet('place'),
+              onPress: open.place,
             },
             {
               name: 'Category',
               label: categoriesLabel(choices),
               active: choices.category.length > 0,
-              onPress: () => setSheet('category'),
+              onPress: open.category,
             },
             {
               name: 'Date',
               label: datesLabel(choices),
               active: choices.when !== 'any',
-              onPress: () => setSheet('date'),
+              onPress: open.date,
             },
           ]}
         />
@@ -115,11 +124,10 @@ function FilteredCalendar({ choices, choose, reset }: ChoiceControls): ReactNode
       </View>
       <CalendarList
         calendar={calendar}
+        covered={sheet !== null}
         empty={<NothingFound calendar={calendar} choose={choose} />}
       />
-      {OpenSheet && (
-        <OpenSheet calendar={calendar} choose={choose} onClose={() => setSheet(null)} />
-      )}
+      {OpenSheet && <OpenSheet calendar={calendar} choose={choose} onClose={closeSheet} />}
     </PageFrame>
   );
 }
