@@ -25,6 +25,32 @@ it.each([
   expect((await server.http.inject(url)).statusCode).toBe(404);
 });
 
+function box(name: string, ...content: string[]) {
+  const size = Buffer.alloc(4);
+  size.writeUInt32BE(8 + content.join('').length);
+  return size.toString('latin1') + name + content.join('');
+}
+
+it('blanks the place where a clip was filmed, and moves no frame', async () => {
+  const place = '+18.5204+073.8567/';
+  const clip = (tag) =>
+    box('ftyp', 'mp42') +
+    tag('uuid', `XMP ${place}`) +
+    // A box with a 64-bit size, whose frames happen to look like a tag.
+    `\0\0\0\x01mdat\0\0\0\0\0\0\0\x1e${box('udta', 'frames')}` +
+    box(
+      'moov',
+      box('trak', box('mdia', 'offsets'), tag('udta', box('loci', place))),
+      tag('udta', box('©xyz', place)),
+      tag('meta', box('ilst', place)),
+    );
+  const asha = await server.newPlayer('Asha');
+  const { url } = await asha.call(mediaApi.upload, { file: fileOf(clip(box)) });
+  expect((await server.http.inject(url)).rawPayload.toString('latin1')).toBe(
+    clip((_, content) => box('free', '\0'.repeat(content.length))),
+  );
+});
+
 it('does not take a HEIC photo for a video, which would keep its GPS tags', async () => {
   const asha = await server.newPlayer('Asha');
   const file = fileOf('\0\0\0\x18ftypheic pixels');

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { removeMediaFile, storeMediaFile } from '../platform/mediaFiles';
 import { Refusal } from '../platform/refusal';
-import { clipExtension } from './clips';
+import { blankClipTags, clipExtension } from './clips';
 import { media } from './tables';
 
 const LONGEST_SIDE = 1280;
@@ -38,13 +38,14 @@ async function reencode(bytes: Buffer): Promise<Buffer> {
   }
 }
 
-/** A video is kept as it was sent. */
+/** A photo or a clip, without the tags that would tell where it was taken. */
 export async function storeUpload(
   context: Context,
   ownerId: string,
   bytes: Buffer,
 ): Promise<string> {
   const clip = clipExtension(bytes);
+  if (clip && clip !== 'webm') blankClipTags(bytes);
   const url = clip
     ? await storeMediaFile(context, bytes, clip)
     : await storeMediaFile(context, await reencode(bytes), 'webp');
