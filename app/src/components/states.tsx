@@ -130,6 +130,19 @@ export function RetryLine({
   );
 }
 
+/** For a section that is absent when it has nothing to show. With no signal, its page says so once. */
+export function MissingNote({
+  what,
+  query,
+}: {
+  what: string;
+  query: Loadable<unknown>;
+}): ReactNode {
+  const { error, refetch } = query;
+  if (!error || (error instanceof ApiError && error.status === null)) return null;
+  return <RetryLine problem={`Could not load ${what}`} onRetry={refetch} />;
+}
+
 /** Says that what is on screen is older than it should be. */
 export function StaleNote({ query }: { query: Loadable<unknown> }): ReactNode {
   if (!query.error || query.data === undefined) return null;

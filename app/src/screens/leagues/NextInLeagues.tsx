@@ -2,17 +2,19 @@ import { alertsChanged } from '@squash/core/alerts/api';
 import type { ReactNode } from 'react';
 import { useSocketEvent } from '../../api/socket';
 import { Section } from '../../components/layout';
+import { MissingNote } from '../../components/states';
 import { useNextSteps } from '../../services/leagues';
 import { useUnsentResults } from '../../services/leaguesOutbox';
 import { NextStepCard } from './NextStepCard';
 import { UnsentResultCard } from './UnsentResultCard';
 
 export default function NextInLeagues(): ReactNode {
-  const { data, refetch } = useNextSteps();
+  const query = useNextSteps();
+  const { data, refetch } = query;
   const unsent = useUnsentResults();
   useSocketEvent(alertsChanged, () => void refetch());
   const steps = data?.items ?? [];
-  if (steps.length + unsent.length === 0) return null;
+  if (steps.length + unsent.length === 0) return <MissingNote what="your leagues" query={query} />;
   return (
     <Section title="Next in your leagues">
       {unsent.map((entry) => (

@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { useSocketEvent } from '../../api/socket';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/layout';
+import { MissingNote } from '../../components/states';
 import { openPath } from '../../navigation/navigate';
 import { useResultsToConfirm } from '../../services/matches';
 import { MatchCard } from './MatchCard';
 
 export default function ResultsToConfirm(): ReactNode {
-  const { data, refetch } = useResultsToConfirm();
+  const query = useResultsToConfirm();
+  const { data, refetch } = query;
   useSocketEvent(alertsChanged, () => void refetch());
-  if (!data?.items.length) return null;
+  if (!data?.items.length) return <MissingNote what="results to confirm" query={query} />;
   return (
     <Section
       title="Results to confirm"

@@ -2,12 +2,14 @@ import { counted } from '@squash/core/wording/counted';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';
+import { MissingNote } from '../../components/states';
 import { openPath } from '../../navigation/navigate';
 import { useWaitingCounts } from '../../services/players';
 
 export default function WaitingRequests(): ReactNode {
-  const { toAnswer = 0, unreadChats = 0 } = useWaitingCounts().data ?? {};
-  if (toAnswer + unreadChats === 0) return null;
+  const query = useWaitingCounts();
+  const { toAnswer = 0, unreadChats = 0 } = query.data ?? {};
+  if (toAnswer + unreadChats === 0) return <MissingNote what="play requests" query={query} />;
   return (
     <Section title="Play requests">
       {toAnswer > 0 && (
