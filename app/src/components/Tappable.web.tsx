@@ -1,11 +1,14 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../theme/theme';
+import { listenForInstantTouches } from './instantTouches';
 import type { TappableProps } from './Tappable';
-import { usePressOnRelease } from './usePressOnRelease';
 
 /** index.html gives these their pressed look. */
 const MARK = { tappable: '' };
+const INSTANT_MARK = { ...MARK, instant: '' };
+
+listenForInstantTouches();
 
 /** A button element answers to keys by itself. */
 function clickOnKey(event: KeyboardEvent<HTMLElement>): void {
@@ -23,10 +26,8 @@ export function Tappable({
   instant,
   ...rest
 }: TappableProps): ReactNode {
-  const onRelease = usePressOnRelease(onPress);
   const browserProps: object = {
-    ...(instant && !disabled && onRelease),
-    dataSet: MARK,
+    dataSet: instant ? INSTANT_MARK : MARK,
     onClick: disabled ? undefined : () => onPress(),
     onKeyDown: role === 'button' ? undefined : clickOnKey,
   };

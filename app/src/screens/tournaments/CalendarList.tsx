@@ -24,6 +24,8 @@ import { SeasonAge, SeasonNotice } from './SeasonNotice';
 const FIRST_PLACES = [0, 1, 2, 3, 4];
 const FIRST_REACH = 12;
 const MORE_ROWS = 10;
+/** The least that the header, the filters and the tab bar take of the screen. */
+const BARS_HEIGHT = 220;
 
 /** Lets the top of the list change without the list around it being drawn again. */
 const Top = createContext<ReactNode>(null);
@@ -104,7 +106,7 @@ export function CalendarList({ calendar, empty, covered }: CalendarListProps): R
   // The last filter's later rows are kept out of sight until they are replaced.
   const outdated = !covered && filterKeyOf(trailing) !== filterKey;
   const top = (
-    <View style={outdated && { minHeight: height }}>
+    <View style={outdated && { minHeight: height - BARS_HEIGHT }}>
       {tournaments && error && (
         <View style={styles.notice}>
           <SeasonNotice calendar={calendar} />

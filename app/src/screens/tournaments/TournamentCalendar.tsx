@@ -6,7 +6,6 @@ import {
 } from '@squash/core/tournaments/choices';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chips } from '../../components/Chips';
 import { FilterStrip } from '../../components/FilterStrip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout';
@@ -17,7 +16,7 @@ import { SearchBox } from '../../components/TextBox';
 import { useAfterSignIn } from '../../navigation/afterSignIn';
 import { useHeader } from '../../navigation/navigate';
 import type { TabProps } from '../../navigation/params';
-import { useCalendar, useViewCounts } from '../../services/tournamentsCalendar';
+import { useCalendar } from '../../services/tournamentsCalendar';
 import { column, space } from '../../theme/theme';
 import { CalendarList } from './CalendarList';
 import { DateSheet } from './DateSheet';
@@ -25,12 +24,12 @@ import { FeedSheet } from './FeedSheet';
 import { CategorySheet, PlaceSheet } from './FilterSheets';
 import { NothingFound } from './NothingFound';
 import { type ChoiceControls, useChoices } from './useChoices';
+import { ViewChips } from './ViewChips';
 
 const SHEETS = { place: PlaceSheet, category: CategorySheet, date: DateSheet, feed: FeedSheet };
 
 function FilteredCalendar({ choices, choose, reset }: ChoiceControls): ReactNode {
   const calendar = useCalendar(choices);
-  const counts = useViewCounts(calendar);
   const afterSignIn = useAfterSignIn();
   const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
   const [searching, setSearching] = useState(false);
@@ -107,20 +106,7 @@ function FilteredCalendar({ choices, choose, reset }: ChoiceControls): ReactNode
             },
           ]}
         />
-        <Chips
-          label="Show"
-          value={choices.view}
-          onChange={changeView}
-          options={[
-            {
-              value: 'all',
-              label: ['past', 'range'].includes(choices.when) ? 'All' : 'Upcoming',
-              count: counts?.all,
-            },
-            { value: 'entriesOpen', label: 'Entries open', count: counts?.entriesOpen },
-            { value: 'watching', label: 'Watching', count: counts?.watching },
-          ]}
-        />
+        <ViewChips calendar={calendar} onChange={changeView} />
       </View>
       <CalendarList
         calendar={calendar}
