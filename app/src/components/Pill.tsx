@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
+    overflow: 'hidden',
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radius.pill,

@@ -9,7 +9,16 @@ import { BoxChooser } from './BoxChooser';
 import { FOOT_HEIGHT, PointTarget, type PointTargetProps } from './PointTarget';
 import { useShownMatch } from './shownMatch';
 
-/** One player's side. The foot lies over the point target, so a near miss on a box awards nothing. */
+/** Covers the end of the point target, so a near miss awards nothing. Collapsed, it would cover nothing. */
+function Foot({ hidden, children }: { hidden?: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View collapsable={false} style={[styles.foot, hidden && styles.hidden]}>
+      {children}
+    </View>
+  );
+}
+
+/** One player's side of the console. */
 export function PlayerPanel(props: PointTargetProps): ReactNode {
   const { player, name, onMark } = props;
   const state = stateOf(useShownMatch());
@@ -39,10 +48,10 @@ export function PlayerPanel(props: PointTargetProps): ReactNode {
     <View style={[styles.panel, (serving || state.winner === player) && styles.lit]}>
       <PointTarget {...props} />
       {/* Hidden and not removed, since building it anew would slow every hand-out. */}
-      <View style={[styles.foot, !serving && styles.hidden]}>
+      <Foot hidden={!serving}>
         <BoxChooser side={serving ? state.side : 'R'} onMark={onMark} />
-      </View>
-      {foot && <View style={styles.foot}>{foot}</View>}
+      </Foot>
+      {foot && <Foot>{foot}</Foot>}
     </View>
   );
 }
