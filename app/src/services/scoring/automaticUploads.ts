@@ -11,10 +11,15 @@ export const DELIVERED_MATCHES_KEPT = 50;
 /** Flushes the queue whenever something falls due. Returns a function that stops it. */
 export function uploadAutomatically(store: MatchStore, queue: UploadQueue): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  const flushWhenDue = (): void => {
+    const wait = queue.nextDueIn();
+    if (wait === 0) void queue.flush();
+    else if (wait !== null) timer = setTimeout(flushWhenDue, wait);
+  };
+  // The stored matches are looked through only afterwards, so their number never slows a tap.
   const plan = (): void => {
     clearTimeout(timer);
-    const wait = queue.nextDueIn();
-    if (wait !== null) timer = setTimeout(() => void queue.flush(), Math.max(wait, GATHER_MS));
+    timer = setTimeout(flushWhenDue, GATHER_MS);
   };
   const stops = [store.subscribe(plan), queue.subscribe(plan), () => clearTimeout(timer)];
   plan();
