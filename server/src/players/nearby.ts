@@ -97,8 +97,8 @@ function atFarClubs(context: Context, search: Search): Promise<NearbyRow[]> {
 }
 
 /**
- * In a large city, the world's next most active players with no club hold a full page of locals. Where they do
- * not, the area is small enough to read whole. The planner cannot tell the two cases apart.
+ * In a large city, the world's next most active players with no club hold a full page of locals.
+ * Where they do not, the area is small enough to read whole. The planner cannot tell the two apart.
  */
 async function withNoClub(context: Context, { query, listed }: Search): Promise<NearbyRow[]> {
   const paging = inOrder(query);
