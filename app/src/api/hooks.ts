@@ -105,7 +105,21 @@ export function useApiPages<E extends PagedEndpoint>(
     () => loaded?.flatMap((page) => (page as Page<ItemOf<E>>).items) ?? [],
     [loaded],
   );
-  return { ...pages, items, firstPage: loaded?.[0] };
+  return {
+    ...pages,
+    items,
+    firstPage: loaded?.[0],
+    // By default a second call would abandon the page on its way and ask for it again.
+    fetchNextPage: () => pages.fetchNextPage({ cancelRefetch: false }),
+  };
+}
+
+/** The paging part of what `useApiPages` returns. */
+export interface Paging {
+  error: Error | null;
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  fetchNextPage?: () => unknown;
 }
 
 export interface MutationOptions<E extends Endpoint> extends CallOptions {

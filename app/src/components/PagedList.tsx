@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import type { Paging } from '../api/hooks';
+import { NextPage, nextPageLoader, useEndlessScroll } from './endlessScroll';
 import { Column } from './layout';
 import { useListSpacing } from './listSpacing';
 import { PageFrame, usePullToRefresh } from './pageFrame';
 import {
   EmptyState,
   ErrorState,
-  Loading,
   Skeleton,
   StaleNote,
   type EmptyStateProps,
@@ -14,12 +15,8 @@ import {
 } from './states';
 
 /** What `useApiPages` returns. For a reply with no pages, pass `{ ...query, items }`. */
-export interface ListSource<Item> extends Loadable<unknown> {
+export interface ListSource<Item> extends Loadable<unknown>, Paging {
   items: readonly Item[];
-  hasNextPage?: boolean;
-  isFetching?: boolean;
-  isFetchingNextPage?: boolean;
-  fetchNextPage?: () => unknown;
 }
 
 interface PagedListProps<Item> {
@@ -57,6 +54,7 @@ export function PagedList<Item>({
   const spacing = useListSpacing();
   const refreshControl = usePullToRefresh(query.refetch);
   const { items, error } = query;
+  const endless = useEndlessScroll(items.length, nextPageLoader(query));
 
   let blank = <EmptyState {...empty} />;
   if (error) blank = <ErrorState error={error} onRetry={query.refetch} />;
@@ -79,8 +77,8 @@ export function PagedList<Item>({
           ) : null
         }
         ListEmptyComponent={blank}
-        ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+        ListFooterComponent={<NextPage paging={query} />}
+        {...endless}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         {...spacing}

@@ -12,7 +12,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { ApiError } from '../api/ApiError';
 import { callApi } from '../api/client';
-import { useApiPages, useApiQuery } from '../api/hooks';
+import { type Paging, useApiPages, useApiQuery } from '../api/hooks';
 import { refreshQueries } from '../api/queryClient';
 import { type SeasonView, useSeason } from './tournamentsSeason';
 import { useWatchedIds } from './tournamentsWatch';
@@ -32,8 +32,7 @@ export interface Calendar {
   tournaments: StoredTournament[] | undefined;
   total: number | undefined;
   error: ApiError | null;
-  hasMore: boolean;
-  loadMore: () => void;
+  paging: Paging;
 }
 
 /** The season holds nothing that has finished. */
@@ -73,8 +72,12 @@ export function useCalendar(choices: Choices): Calendar {
     tournaments: fromServer ? pages.firstPage && pages.items : fromSeason,
     total: fromServer ? pages.firstPage?.total : fromSeason?.length,
     error: needsServer ? pages.error : (season.error ?? (awaitsWatchList ? watchList.error : null)),
-    hasMore: fromServer && pages.hasNextPage,
-    loadMore: () => void pages.fetchNextPage({ cancelRefetch: false }),
+    paging: {
+      error: pages.error,
+      isFetching: pages.isFetching,
+      hasNextPage: fromServer && pages.hasNextPage,
+      fetchNextPage: pages.fetchNextPage,
+    },
   };
 }
 

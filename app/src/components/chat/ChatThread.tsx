@@ -4,8 +4,9 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useUser } from '../../context/session';
 import type { Chat } from '../../services/chat';
 import { column, space } from '../../theme/theme';
+import { NextPage, nextPageLoader, useEndlessScroll } from '../endlessScroll';
 import { PageFrame } from '../pageFrame';
-import { EmptyState, Loaded, Loading, StaleNote, type EmptyStateProps } from '../states';
+import { EmptyState, Loaded, StaleNote, type EmptyStateProps } from '../states';
 import { Composer } from './Composer';
 import { MessageBubble } from './MessageBubble';
 
@@ -22,6 +23,7 @@ interface ChatThreadProps {
 export function ChatThread({ chat, empty, header, isOwn }: ChatThreadProps): ReactNode {
   const user = useUser();
   const { history, messages, send } = chat;
+  const endless = useEndlessScroll(messages.length, nextPageLoader(history));
   return (
     <PageFrame footer={<Composer onSend={send} />}>
       {header ? <View style={styles.header}>{header}</View> : null}
@@ -38,8 +40,8 @@ export function ChatThread({ chat, empty, header, isOwn }: ChatThreadProps): Rea
             <MessageBubble message={item} own={isOwn?.(item) ?? item.senderId === user.id} />
           )}
           ListHeaderComponent={history.error ? <StaleNote query={history} /> : null}
-          ListFooterComponent={history.isFetchingNextPage ? <Loading /> : null}
-          onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+          ListFooterComponent={<NextPage paging={history} />}
+          {...endless}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />

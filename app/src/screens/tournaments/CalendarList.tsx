@@ -12,9 +12,9 @@ import {
 } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTrailing } from '../../components/afterPaint';
-import { Button } from '../../components/Button';
+import { NextPage, nextPageLoader, useEndlessScroll } from '../../components/endlessScroll';
 import { usePageMargins, usePullToRefresh } from '../../components/pageFrame';
-import { ErrorState, Loading, Skeleton } from '../../components/states';
+import { ErrorState, Skeleton } from '../../components/states';
 import { type Calendar, reloadCalendar } from '../../services/tournamentsCalendar';
 import { space } from '../../theme/theme';
 import { CalendarRow } from './CalendarRow';
@@ -34,30 +34,27 @@ const TopSlot = (): ReactNode => use(Top);
 const filterKeyOf = ({ choices }: Calendar): string => JSON.stringify(toAddress(choices));
 
 function ListEnd({ calendar }: { calendar: Calendar }): ReactNode {
-  const { tournaments, hasMore, error, fromServer, season, loadMore } = calendar;
-  if (!hasMore) return tournaments && !fromServer && <SeasonAge season={season} />;
-  if (!error) return <Loading />;
-  return <Button kind="link" label="Could not load more. Try again" onPress={loadMore} />;
+  const { tournaments, fromServer, paging, season } = calendar;
+  if (fromServer) return <NextPage paging={paging} />;
+  return tournaments && <SeasonAge season={season} />;
 }
 
 const Scroller = memo(function Scroller(props: { ref: Ref<FlatList>; calendar: Calendar }) {
   const { ref, calendar } = props;
-  const { tournaments = [], hasMore } = calendar;
+  const { tournaments = [], paging } = calendar;
   // However far the last filter was scrolled, a new one starts with a few rows.
   const filterKey = filterKeyOf(calendar);
   const [reach, setReach] = useState({ filterKey, rows: FIRST_REACH });
   if (reach.filterKey !== filterKey) setReach({ filterKey, rows: FIRST_REACH });
   const allDrawn = reach.rows >= tournaments.length;
-  const showMore = (): void => {
-    if (!allDrawn || hasMore)
-      setReach({ filterKey, rows: Math.min(reach.rows, tournaments.length) + MORE_ROWS });
-    if (allDrawn && hasMore) calendar.loadMore();
-  };
+  const drawMore = (): void => setReach({ filterKey, rows: reach.rows + MORE_ROWS });
+  const rows = tournaments.slice(FIRST_PLACES.length, reach.rows);
+  const endless = useEndlessScroll(rows.length, allDrawn ? nextPageLoader(paging) : drawMore);
   return (
     <FlatList
       ref={ref}
       testID="tournament-list"
-      data={tournaments.slice(FIRST_PLACES.length, reach.rows)}
+      data={rows}
       // By place, so that a new filter refills the cards instead of building new ones.
       keyExtractor={(_, index) => `${index}`}
       renderItem={({ index }) => (
@@ -67,7 +64,7 @@ const Scroller = memo(function Scroller(props: { ref: Ref<FlatList>; calendar: C
       ListFooterComponent={allDrawn ? <ListEnd calendar={calendar} /> : null}
       maxToRenderPerBatch={5}
       windowSize={7}
-      onEndReached={showMore}
+      {...endless}
       onEndReachedThreshold={1}
       refreshControl={usePullToRefresh(reloadCalendar)}
       keyboardShouldPersistTaps="handled"
