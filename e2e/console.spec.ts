@@ -3,6 +3,7 @@ import { pointsTo } from '@squash/core/scoring/sampleLogs';
 import { ConsolePage } from './support/consolePage';
 import { expect, test } from './support/fixtures';
 import { accessFaults } from './support/scan';
+import { shown } from './support/shown';
 
 test.describe('signed out', () => {
   let marker: ConsolePage;
@@ -186,14 +187,12 @@ test('a leader who retires loses, with the same scores in every view', async ({
   await marker.button('Done').click();
   await marker.chooseFromMenu('Retirement', `Who retires? ${rao.name}`);
   await marker.finalise();
-  await expect(
-    page.getByText('Confirmed', { exact: true }).filter({ visible: true }),
-  ).toBeVisible();
+  await expect(shown(page, 'Confirmed', { exact: true })).toBeVisible();
 
   const id = marker.matchId;
   for (const path of [`/score/${id}`, '/score', `/matches/${id}`, '/matches']) {
     await page.goto(`/app${path}`);
-    await expect(page.getByText('11–7, 5–3 retired').filter({ visible: true })).toBeVisible();
+    await expect(shown(page, '11–7, 5–3 retired')).toBeVisible();
   }
   expect(await nair.call(matchesApi.read, { params: { id } })).toMatchObject({
     winner: 'B',

@@ -4,9 +4,7 @@ import { matchesApi } from '@squash/core/matches/api';
 import { logOf, pointsTo } from '@squash/core/scoring/sampleLogs';
 import { ConsolePage } from './support/consolePage';
 import { expect, test } from './support/fixtures';
-
-const shown = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+import { shown } from './support/shown';
 
 test('acceptance 6: a match marked offline uploads on reconnecting, and both ratings change', async ({
   server,
@@ -32,14 +30,14 @@ test('acceptance 6: a match marked offline uploads on reconnecting, and both rat
   await marker.playGame(pointsTo(6, 0));
   await marker.play(pointsTo(11, 0));
   await marker.finalise();
-  await expect(shown(page, 'Saved here')).toBeVisible();
+  await expect(shown(page, 'Saved here', { exact: true })).toBeVisible();
   const params = { id: marker.matchId };
   expect((await marker.storedEvents()).map(({ synced }) => synced)).toEqual(Array(39).fill(false));
   expect((await rao.attempt(matchesApi.read, { params })).status).toBe(404);
 
   await page.context().setOffline(false);
-  await expect(shown(page, 'Confirmed')).toBeVisible();
-  await expect(shown(page, '+19.2')).toBeVisible();
+  await expect(shown(page, 'Confirmed', { exact: true })).toBeVisible();
+  await expect(shown(page, '+19.2', { exact: true })).toBeVisible();
   expect((await marker.storedEvents()).every(({ synced }) => synced)).toBe(true);
   expect(await rao.call(matchesApi.read, { params })).toMatchObject({
     status: 'confirmed',
@@ -71,7 +69,7 @@ test('after a 500 and a lost reply, each event arrives once and the rating moves
   await marker.play(pointsTo(11, 0));
   await marker.finalise();
 
-  await expect(shown(marker.page, 'Confirmed')).toBeVisible({ timeout: 30_000 });
+  await expect(shown(marker.page, 'Confirmed', { exact: true })).toBeVisible({ timeout: 30_000 });
   expect(tries.finalise).toBe(3);
   expect(
     (await rao.call(matchesApi.events, { params: { id: marker.matchId } })).items,
@@ -95,7 +93,7 @@ test('a match that was finalised elsewhere is flagged disputed', async ({ server
   await marker.chooseFromMenu('Retirement', 'Who retires? Player B');
   await marker.finalise();
   await marker.page.context().setOffline(false);
-  await expect(shown(marker.page, 'Disputed')).toBeVisible();
+  await expect(shown(marker.page, 'Disputed', { exact: true })).toBeVisible();
   expect((await referee.call(matchesApi.read, { params })).status).toBe('disputed');
 });
 
@@ -118,7 +116,7 @@ test('a match marked signed out uploads only once someone accepts it', async ({
   await expect(marker.button('Upload from my account')).toBeVisible();
   expect((await referee.attempt(matchesApi.read, { params })).status).toBe(404);
   await marker.button('Upload from my account').click();
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(shown(page, 'Confirmed', { exact: true })).toBeVisible();
 });
 
 test('a second tab opens on the same score, and neither loses a point of the other', async ({

@@ -4,10 +4,10 @@ import { pointsTo } from '@squash/core/scoring/sampleLogs';
 import { sampleId } from '@squash/server/platform/demo';
 import { ConsolePage } from './support/consolePage';
 import { expect, test } from './support/fixtures';
+import { shown } from './support/shown';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name });
 
 test('acceptance 11: position 5 can challenge position 2 but not position 1', async ({
@@ -90,7 +90,7 @@ test('a challenge on Home is marked on the console, and swaps the players', asyn
   await challenger.call(laddersApi.challenge, { params, body: { defenderId: defender.id } });
 
   const page = await openAs(defender);
-  await expect(page.getByText('Wasim Ali challenged you')).toBeVisible();
+  await expect(shown(page, 'Wasim Ali challenged you')).toBeVisible();
   await button(page, 'Score live').click();
   const marker = new ConsolePage(page);
   for (let game = 0; game < 3; game += 1) await marker.playGame(pointsTo(11, 0));

@@ -4,12 +4,12 @@ import { AWAY_WIN, HOME_WIN, TestLeague } from '@squash/server/leagues/testLeagu
 import { gamesFrom, ratingsOf } from '@squash/server/matches/testMatches';
 import { ConsolePage } from './support/consolePage';
 import { expect, test } from './support/fixtures';
+import { shown } from './support/shown';
 
 const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
 const textbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const rubber = (page: Page, order: number) => page.getByRole('group', { name: `Rubber ${order}` });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function typeScores(page: Page, score: string) {
   for (const [index, { a, b }] of gamesFrom(score).entries()) {

@@ -6,6 +6,7 @@ import { SCORES_DELAYED } from '@squash/core/live/freshness';
 import { postFor, startFedEvent, WON_BY_A } from '@squash/server/live/testFeed';
 import type { TestApi } from '@squash/server/testing/apiClient';
 import { expect, test } from './support/fixtures';
+import { shown } from './support/shown';
 
 test.use({ serverSettings: {} });
 
@@ -49,7 +50,7 @@ test('a parent follows a player, sees the match go live and is told the result',
   await server.call(liveApi.postResult, post(WON_BY_A));
   await expect(page.getByText('No matches coming up')).toBeVisible();
   await page.goto('/app/alerts');
-  await expect(page.getByText(/Bela Dixit beat Anika Bapat 3–0/)).toBeVisible();
+  await expect(shown(page, /Bela Dixit beat Anika Bapat 3–0/)).toBeVisible();
 });
 
 test('of three live courts, only the silent one reads "Live scores delayed"', async ({

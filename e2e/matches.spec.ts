@@ -11,11 +11,10 @@ import {
   twoPlayers,
 } from '@squash/server/matches/testMatches';
 import { expect, test } from './support/fixtures';
+import { shown } from './support/shown';
 
 const press = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function typeGame(page: Page, game: number, points: Record<string, number>) {
   for (const [name, value] of Object.entries(points))
@@ -47,7 +46,7 @@ test.describe('with a clock of its own', () => {
 
     await server.setClock(new Date(Date.now() + 8 * 86_400_000));
     await press(page, 'Back');
-    await expect(shown(page, 'Pending')).toBeVisible();
+    await expect(shown(page, 'Pending', { exact: true })).toBeVisible();
     await press(page, /Asha Rao beat Meera Nair 3–0/);
     await expect(page.getByText(/not confirmed within 7 days/)).toBeVisible();
     await page.goto('/app/rankings');
@@ -67,7 +66,7 @@ test('a result confirmed from Home reaches head-to-head and the city table', asy
   await press(page, 'Confirm');
   await expect(page.getByText('Meera Nair −19.2')).toBeVisible();
   await press(page, 'Head-to-head');
-  await expect(shown(page, '0–3')).toBeVisible();
+  await expect(shown(page, '0–3', { exact: true })).toBeVisible();
 
   await page.goto('/app/rankings');
   await expect(page.getByText('No. 2 in Nashik')).toBeVisible();
@@ -85,7 +84,7 @@ test('a player disputes a marked match, and staff correct it', async ({ server, 
   await press(player, 'Dispute');
   await player.getByLabel('What is wrong?').fill('I won the third game');
   await press(player, 'Send dispute');
-  await expect(shown(player, 'Disputed')).toBeVisible();
+  await expect(shown(player, 'Disputed', { exact: true })).toBeVisible();
   expect(await ratingsOf(a, b)).toEqual([1500, 1500]);
 
   const staff = await openAs(await server.staff(), '/disputes');
@@ -126,8 +125,8 @@ test('an onlooker watches points, a change of box and the result as they happen'
   await expect(page.getByTestId('live-B')).toContainText('1Serving left');
   await tap('retireB');
   await marker.call(matchesApi.finalise, match);
-  await expect(shown(page, '0–1 retired')).toBeVisible();
-  await expect(shown(page, 'Confirmed')).toBeVisible();
+  await expect(shown(page, '0–1 retired', { exact: true })).toBeVisible();
+  await expect(shown(page, 'Confirmed', { exact: true })).toBeVisible();
 });
 
 test('an onlooker without a socket gets the score by polling', async ({ server, openAs }) => {
