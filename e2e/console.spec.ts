@@ -67,6 +67,18 @@ test.describe('signed out', () => {
     await marker.button('Let').tap();
     await expect(marker.call).toContainText('Yes let, 2–love');
     expect(await marker.storedEvents()).toHaveLength(3);
+
+    await test.step('a palm that brushes the screen meanwhile takes nothing away', async () => {
+      const call = (await marker.call.boundingBox())!;
+      const [finger, palm] = [
+        { ...at, id: 0 },
+        { x: call.x + 5, y: call.y + 5, id: 1 },
+      ];
+      await touch('touchStart', finger);
+      await touch('touchStart', finger, palm);
+      await touch('touchEnd');
+      await marker.expectScore(3, 0);
+    });
   });
 
   test('undo at 11–10 restores score, server and box together', async () => {

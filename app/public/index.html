@@ -18,6 +18,15 @@
       #root {
         display: flex;
       }
+      :where([data-view]) {
+        box-sizing: border-box;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
       :where([data-text]) {
         box-sizing: border-box;
         flex-shrink: 0;

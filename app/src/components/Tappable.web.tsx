@@ -1,14 +1,14 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../theme/theme';
-import { listenForInstantTouches } from './instantTouches';
+import { listenForTaps } from './browserTaps';
 import type { TappableProps } from './Tappable';
 
 /** index.html gives these their pressed look. */
 const MARK = { tappable: '' };
 const INSTANT_MARK = { ...MARK, instant: '' };
 
-listenForInstantTouches();
+listenForTaps();
 
 /** A button element answers to keys by itself. */
 function clickOnKey(event: KeyboardEvent<HTMLElement>): void {

@@ -90,8 +90,12 @@ export function useViewCounts(calendar: Calendar): OptionCounts['views'] | undef
   const { filter, viewpoint, fromServer } = calendar;
   const { listings } = calendar.season;
   const served = useServerCounts(calendar, fromServer);
-  if (fromServer) return served?.views;
-  return listings && countViews(counterFor(listings, filter, viewpoint));
+  const local = useMemo(
+    () =>
+      fromServer ? undefined : listings && countViews(counterFor(listings, filter, viewpoint)),
+    [fromServer, listings, filter, viewpoint],
+  );
+  return fromServer ? served?.views : local;
 }
 
 /**

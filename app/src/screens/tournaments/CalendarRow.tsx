@@ -1,6 +1,7 @@
 import { monthHeading, sameMonth } from '@squash/core/tournaments/days';
 import { memo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { BareView } from '../../components/BareView';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/session';
 import type { Calendar } from '../../services/tournamentsCalendar';
@@ -15,7 +16,7 @@ export const CalendarRow = memo(function CalendarRow(props: { calendar: Calendar
   const tournament = tournaments?.[place];
   if (!tournament) return null;
   return (
-    <View style={styles.row}>
+    <BareView style={styles.row}>
       {!sameMonth(tournament.startDate, tournaments[place - 1]?.startDate ?? '') && (
         <Text variant="heading" role="heading" aria-level={2} style={styles.month}>
           {monthHeading(tournament.startDate)}
@@ -28,7 +29,7 @@ export const CalendarRow = memo(function CalendarRow(props: { calendar: Calendar
         preferred={choices.category.length > 0 || !user ? choices.category : user.categories}
         country={choices.country ?? user?.countryCode}
       />
-    </View>
+    </BareView>
   );
 });
 

@@ -4,7 +4,8 @@ import { levelLabel } from '@squash/core/tournaments/changes';
 import { daySpan, sameMonth, shortMonth } from '@squash/core/tournaments/days';
 import type { StoredTournament } from '@squash/core/tournaments/tournament';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { BareView } from '../../components/BareView';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Pill, SampleTag } from '../../components/Pill';
@@ -20,14 +21,14 @@ function DateBlock({ startDate, endDate }: StoredTournament): ReactNode {
   const days = startDate === endDate ? [startDate] : [startDate, endDate];
   const months = sameMonth(startDate, endDate) ? [startDate] : days;
   return (
-    <View role="img" aria-label={daySpan(startDate, endDate)} style={styles.dates}>
+    <BareView role="img" aria-label={daySpan(startDate, endDate)} style={styles.dates}>
       <Text variant="mono" maxFontSizeMultiplier={1.4}>
         {days.map((day) => day.slice(8)).join('–')}
       </Text>
       <Text variant="mono" tone="accent" maxFontSizeMultiplier={1.4} style={styles.months}>
         {months.map(shortMonth).join('–')}
       </Text>
-    </View>
+    </BareView>
   );
 }
 
@@ -56,7 +57,7 @@ export const TournamentCard = memo(function TournamentCard({
     <Card testID="tournament-card" style={styles.card}>
       <Tappable style={styles.main} onPress={() => navigation.navigate('TournamentPage', { id })}>
         <DateBlock {...tournament} />
-        <View style={styles.words}>
+        <BareView style={styles.words}>
           <Text variant="strong" style={styles.name}>
             {name}
           </Text>
@@ -67,7 +68,7 @@ export const TournamentCard = memo(function TournamentCard({
             {lead ? <Text variant="label">{lead.label}</Text> : 'Categories to be announced'}
             {lead?.others ? ` and ${lead.others} more` : null}
           </Text>
-          <View style={styles.pills}>
+          <BareView style={styles.pills}>
             <StatusPill tournament={tournament} now={now} />
             {level ? (
               <Text variant="label" tone="accent">
@@ -76,8 +77,8 @@ export const TournamentCard = memo(function TournamentCard({
             ) : null}
             {tournament.source === 'local' && <Pill label="Local" />}
             {tournament.sample && <SampleTag />}
-          </View>
-        </View>
+          </BareView>
+        </BareView>
       </Tappable>
       <IconButton
         icon={watched ? 'bookmark' : 'bookmark-outline'}

@@ -1,20 +1,27 @@
-// In a browser, a control marked `data-instant` is pressed as the finger lifts. The browser's own
-// click comes later, and after a long press not at all.
+// A browser sends a dozen events before a tap's click. A `Tappable` needs none of them, so they are
+// stopped at the window: React would look for listeners to each before the press could be drawn.
 
-const TOUCH_EVENTS = [
+const LEADING_EVENTS = [
   'pointerover',
   'pointerdown',
-  'touchstart',
   'gotpointercapture',
   'pointermove',
-  'touchmove',
   'pointerup',
   'lostpointercapture',
   'pointerout',
+  'touchstart',
+  'touchmove',
   'touchend',
   'touchcancel',
+  'mouseover',
+  'mousedown',
+  'mousemove',
+  'mouseup',
+  'mouseout',
 ];
 
+/** A drag that began on the map or the tab bar must hear its end, wherever that is. */
+let beganElsewhere = false;
 /** A touch that became a scroll has no pointerup, so it never gets here. */
 let liftedFrom: HTMLElement | null = null;
 
@@ -24,11 +31,8 @@ function liftsWithin(event: PointerEvent, control: HTMLElement): boolean {
   return pointerType === 'touch' && isPrimary && x >= left && x <= right && y >= top && y <= bottom;
 }
 
-function follow(event: Event): void {
-  const control = (event.target as Partial<Element>).closest?.<HTMLElement>('[data-instant]');
-  if (!control) return;
-  // React would look for listeners to each of these before the press could be drawn.
-  event.stopPropagation();
+/** The browser's own click comes later, and after a long press not at all. */
+function pressOnLift(event: Event, control: HTMLElement): void {
   if (event.type === 'pointerup' && liftsWithin(event as PointerEvent, control))
     liftedFrom = control;
   if (event.type !== 'touchend') return;
@@ -40,8 +44,16 @@ function follow(event: Event): void {
   liftedFrom = null;
 }
 
-export function listenForInstantTouches(): void {
-  for (const type of TOUCH_EVENTS) {
+function follow(event: Event): void {
+  const control = (event.target as Partial<Element>).closest?.<HTMLElement>('[data-tappable]');
+  if (event.type === 'pointerdown' && (event as PointerEvent).isPrimary) beganElsewhere = !control;
+  if (!control || beganElsewhere) return;
+  event.stopPropagation();
+  if ('instant' in control.dataset) pressOnLift(event, control);
+}
+
+export function listenForTaps(): void {
+  for (const type of LEADING_EVENTS) {
     window.addEventListener(type, follow, { capture: true, passive: type !== 'touchend' });
   }
 }
