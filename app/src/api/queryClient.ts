@@ -1,5 +1,5 @@
 import type { Endpoint } from '@squash/core/api/endpoint';
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 import { ApiError } from './ApiError';
 import { isOnline } from './online';
 import { forgetStoredPersonalReplies } from './storedReplies';
@@ -20,11 +20,24 @@ export const queryClient = new QueryClient({
   },
 });
 
+export async function refreshQueriesWhere(predicate: (query: Query) => boolean): Promise<void> {
+  // A first load is not restarted, and its reply may be older than the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries(
+    { predicate: (query) => firstLoads.includes(query) },
+    { cancelRefetch: false },
+  );
+}
+
 /** Loads the given endpoints again, or everything on screen. */
 export const refreshQueries = (endpoints?: Endpoint[]): Promise<void> =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => endpoints?.some(({ path }) => path === queryKey[1]) ?? true,
-  });
+  refreshQueriesWhere(
+    ({ queryKey }) => endpoints?.some(({ path }) => path === queryKey[1]) ?? true,
+  );
 
 /** Loads again whatever is on screen and has failed, leaving calls that are under way alone. */
 export const retryFailedQueries = (): Promise<void> =>

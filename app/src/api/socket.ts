@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { Socket } from 'socket.io-client';
 import { credentials } from './credentials';
 import { isOnline } from './online';
-import { refreshQueries } from './queryClient';
+import { refreshQueries, refreshQueriesWhere } from './queryClient';
 import { serverAddress } from './serverAddress';
 import { createStore, useStore } from './store';
 
@@ -22,6 +22,10 @@ async function openSocket(): Promise<Socket> {
   });
   socket.on('connect', () => {
     roomMembers.forEach((_, room) => socket.emit(JOIN_ROOM, room, () => undefined));
+    // What was polling stops now, and events sent since its last reply are gone.
+    void refreshQueriesWhere(({ observers }) =>
+      observers.some(({ options }) => options.refetchInterval === POLL_INTERVAL_MS),
+    );
     connected.set(true);
   });
   socket.on('disconnect', () => connected.set(false));

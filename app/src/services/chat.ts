@@ -4,10 +4,10 @@ import {
   type ChatMessage,
   type ThreadRef,
 } from '@squash/core/chat/api';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useApiMutation, useApiPages, type ApiPages } from '../api/hooks';
 import { newId } from '../api/newId';
-import { usePollInterval, useSocketConnected, useSocketEvent } from '../api/socket';
+import { usePollInterval, useSocketEvent } from '../api/socket';
 
 export interface Chat {
   history: ApiPages<ChatEndpoints['history']>;
@@ -34,13 +34,7 @@ export function useChat(endpoints: ChatEndpoints, { kind, threadId }: ThreadRef)
     if (message.kind === kind && message.threadId === threadId) add(message);
   });
 
-  // Whatever was sent before the socket connected is not sent again.
-  const connected = useSocketConnected();
-  const { refetch, items } = history;
-  useEffect(() => {
-    if (connected) void refetch();
-  }, [connected, refetch]);
-
+  const { items } = history;
   const messages = useMemo(() => {
     const all = [...arrived.filter((message) => message.threadId === threadId), ...items];
     const once = new Map(all.map((message) => [message.id, message]));
