@@ -34,7 +34,7 @@ for (const visitor of VISITORS) {
     openAs,
   }) => {
     const ids = await findDemoIds(server);
-    const phone = new WatchedPage(await openAs(await signIn(server), null));
+    const phone = await WatchedPage.of(await openAs(await signIn(server), null));
     await phone.lengthenNames();
     for (const visit of visitsBy(visitor)) {
       await phone.open(addressOf(visit, ids));
@@ -55,7 +55,7 @@ for (const visitor of VISITORS) {
     // Each call is tried twice, a second apart, so a few phones share the waiting.
     const waiting = visitsBy(visitor).filter(({ taps }) => !taps);
     const walk = async () => {
-      const phone = new WatchedPage(await openAs(user, null));
+      const phone = await WatchedPage.of(await openAs(user, null));
       await phone.failEveryCall();
       for (let visit = waiting.pop(); visit; visit = waiting.pop()) {
         await phone.open(addressOf(visit, ids));

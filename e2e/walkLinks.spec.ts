@@ -24,7 +24,8 @@ test.describe('on an empty server', () => {
     server,
     openAs,
   }) => {
-    const phone = new WatchedPage(await openAs(await server.staff()));
+    const phone = await WatchedPage.of(await openAs(await server.staff(), null));
+    await phone.open('/');
     const { page } = phone;
     for (const name of ['Tournaments', 'Score', 'Play', 'Courts', 'Me', 'Home']) {
       await page.getByRole('tab', { name, exact: true }).click();
@@ -56,7 +57,8 @@ test('each alert opens what it is about, and Back returns to the list', async ({
   const linked = new Map(items.flatMap(({ link, text }) => (link ? [[link, text] as const] : [])));
   expect(linked.size).toBeGreaterThan(3);
 
-  const phone = new WatchedPage(await openAs(asha, '/alerts'));
+  const phone = await WatchedPage.of(await openAs(asha, null));
+  await phone.open('/alerts');
   await phone.resize(320, 4000);
   for (const [link, text] of linked) {
     await button(phone.page, text).first().click();

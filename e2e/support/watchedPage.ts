@@ -1,4 +1,5 @@
-import { expect, type Locator, type Page, type Request } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { watchLoading } from './stillLoading';
 
 /** Words that show only where a screen could not do its job. */
 const TROUBLE = /Could not|could not open|is not available|is not listed$|For staff only/;
@@ -10,17 +11,17 @@ const isApiCall = ({ pathname }: URL): boolean => !/^\/(app|media|socket\.io)\b/
 export class WatchedPage {
   readonly page: Page;
   readonly trouble: Locator;
-  private readonly underWay = new Set<Request>();
+  private readonly stillLoading: () => Promise<string[]>;
 
-  constructor(page: Page) {
+  private constructor(page: Page, stillLoading: () => Promise<string[]>) {
     this.page = page;
     this.trouble = page.getByText(TROUBLE).filter({ visible: true });
-    page.on('request', (request) => {
-      if (request.isNavigationRequest()) this.underWay.clear();
-      if (!request.url().includes('/socket.io')) this.underWay.add(request);
-    });
-    page.on('requestfinished', (request) => this.underWay.delete(request));
-    page.on('requestfailed', (request) => this.underWay.delete(request));
+    this.stillLoading = stillLoading;
+  }
+
+  /** Takes a blank page. */
+  static async of(page: Page): Promise<WatchedPage> {
+    return new WatchedPage(page, await watchLoading(page));
   }
 
   async failEveryCall(): Promise<void> {
@@ -46,9 +47,13 @@ export class WatchedPage {
   async settle(): Promise<void> {
     const loading = this.page.locator('[aria-label=Loading]:visible');
     await this.page.getByRole('heading').first().waitFor();
+    const unfinished = async (): Promise<object> => ({
+      placeholders: await loading.count(),
+      requests: await this.stillLoading(),
+    });
     await expect
-      .poll(async () => (await loading.count()) + this.underWay.size, { intervals: [100] })
-      .toBe(0);
+      .poll(unfinished, { message: `${this.page.url()} finishes loading`, intervals: [100] })
+      .toEqual({ placeholders: 0, requests: [] });
   }
 
   async open(path: string): Promise<void> {
