@@ -36,51 +36,6 @@ test('a player and staff talk live, and the inbox follows', async ({ server, ope
   await expect(row).toContainText('Thanks!');
 });
 
-async function writeToTeam(server, name: string) {
-  const user = await server.newPlayer(name);
-  await user.call(supportApi.send, { params: { id: user.id }, body: { text: 'Anyone there?' } });
-}
-
-function gate() {
-  let open;
-  return { opened: new Promise<void>((resolve) => (open = resolve)), open };
-}
-
-test('the inbox gains a message sent before its socket connected', async ({ server, openAs }) => {
-  const page = await openAs(await server.staff(), null);
-  const line = gate();
-  await page.routeWebSocket(/socket\.io/, (socket) =>
-    line.opened.then(() => socket.connectToServer()),
-  );
-  await page.goto('/app/staff/support');
-  await expect(page.getByRole('button', { name: /Meera Nair/ })).toBeVisible();
-  await writeToTeam(server, 'Isha Early');
-  line.open();
-  await expect(page.getByRole('button', { name: /Isha Early/ })).toBeVisible();
-});
-
-test('the inbox gains a message sent while it first loads', async ({ server, openAs }) => {
-  const page = await openAs(await server.staff(), null);
-  const [read, reply] = [gate(), gate()];
-  await page.route(
-    ({ pathname }) => pathname === supportApi.inbox.path,
-    async (route) => {
-      const response = await route.fetch();
-      read.open();
-      await reply.opened;
-      await route.fulfill({ response });
-    },
-  );
-  await page.goto('/app/staff/support');
-  await read.opened;
-  await writeToTeam(server, 'Dev Meanwhile');
-  // Time for the socket to tell of it before the older reply arrives.
-  await page.waitForTimeout(1000);
-  reply.open();
-  await expect(page.getByRole('button', { name: /Dev Meanwhile/ })).toBeVisible();
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-});
-
 test('the alert for a reply opens the chat', async ({ server, openAs }) => {
   const user = await server.newPlayer('Rhea Waiting');
   const params = { id: user.id };

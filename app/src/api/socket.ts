@@ -9,9 +9,20 @@ import { createStore, useStore } from './store';
 
 const POLL_INTERVAL_MS = 30_000;
 
+interface RoomUser {
+  rooms: Room[];
+  catchUp: () => void;
+}
+
 const connected = createStore(false);
-const roomMembers = new Map<Room, number>();
+const roomUsers = new Set<RoomUser>();
 let opening: Promise<Socket> | undefined;
+
+function join(socket: Socket, { rooms, catchUp }: RoomUser): void {
+  const joins = rooms.map((room) => socket.emitWithAck(JOIN_ROOM, room));
+  // A join fails only when the line drops, and the next connection joins again.
+  Promise.all(joins).then(catchUp, () => undefined);
+}
 
 async function openSocket(): Promise<Socket> {
   const { io } = await import('socket.io-client');
@@ -21,7 +32,7 @@ async function openSocket(): Promise<Socket> {
     reconnectionDelayMax: POLL_INTERVAL_MS,
   });
   socket.on('connect', () => {
-    roomMembers.forEach((_, room) => socket.emit(JOIN_ROOM, room, () => undefined));
+    roomUsers.forEach((user) => join(socket, user));
     // What was polling stops now, and events sent since its last reply are gone.
     void refreshQueriesWhere(({ observers }) =>
       observers.some(({ options }) => options.refetchInterval === POLL_INTERVAL_MS),
@@ -41,30 +52,32 @@ function withSocket(use: (socket: Socket) => void): void {
   opening.then(use, () => (opening = undefined));
 }
 
-function joinRoom(room: Room): () => void {
-  roomMembers.set(room, (roomMembers.get(room) ?? 0) + 1);
-  withSocket((socket) => socket.connected && socket.emit(JOIN_ROOM, room, () => undefined));
+function stayInRooms(user: RoomUser): () => void {
+  roomUsers.add(user);
+  withSocket((socket) => socket.connected && join(socket, user));
   return () => {
-    const remaining = (roomMembers.get(room) ?? 1) - 1;
-    if (remaining > 0) {
-      roomMembers.set(room, remaining);
-      return;
-    }
-    roomMembers.delete(room);
-    withSocket((socket) => socket.connected && socket.emit(LEAVE_ROOM, room));
+    roomUsers.delete(user);
+    withSocket((socket) => {
+      const inUse = new Set([...roomUsers].flatMap(({ rooms }) => rooms));
+      for (const room of user.rooms) {
+        if (socket.connected && !inUse.has(room)) socket.emit(LEAVE_ROOM, room);
+      }
+    });
   };
 }
 
-/** Stays in the rooms while the component is mounted, across reconnections. */
-export function useRooms(rooms: readonly Room[]): void {
+/**
+ * Stays in the rooms while the component is mounted, across reconnections. What was sent before a
+ * join is not sent again, so `catchUp` runs each time that the server has let the socket in.
+ */
+export function useRooms(rooms: readonly Room[], catchUp: () => void): void {
   const names = JSON.stringify([...new Set(rooms)].sort());
+  const onJoined = useEffectEvent(catchUp);
   useEffect(() => {
-    const exits = (JSON.parse(names) as Room[]).map(joinRoom);
-    return () => exits.forEach((leave) => leave());
+    const wanted = JSON.parse(names) as Room[];
+    if (wanted.length > 0) return stayInRooms({ rooms: wanted, catchUp: () => onJoined() });
   }, [names]);
 }
-
-export const useRoom = (room: Room | null): void => useRooms(room ? [room] : []);
 
 export function useSocketEvent<Payload>(
   { name }: SocketEvent<Payload>,
@@ -78,8 +91,6 @@ export function useSocketEvent<Payload>(
   }, [name]);
 }
 
-export const useSocketConnected = (): boolean => useStore(connected);
-
 /** A query's `refetchInterval`: 30 s while the socket is down, and none while it is up. */
 export const usePollInterval = (): number | false =>
-  useSocketConnected() ? false : POLL_INTERVAL_MS;
+  useStore(connected) ? false : POLL_INTERVAL_MS;

@@ -1,4 +1,3 @@
-import { alertsChanged } from '@squash/core/alerts/api';
 import { laddersApi } from '@squash/core/ladders/api';
 import {
   useApiMutation,
@@ -8,27 +7,25 @@ import {
   type ApiPages,
   type ApiQuery,
 } from '../api/hooks';
-import { useSocketEvent } from '../api/socket';
+import { useRefreshOnAlert } from './alerts';
 
 type Api = typeof laddersApi;
 
 const changesLadder = { refresh: [laddersApi.read, laddersApi.openChallenges] };
 
-/** Whatever an opponent does to a challenge comes with an alert. */
-function useRefetchOnAlert<Query extends { refetch: () => unknown }>(query: Query): Query {
-  useSocketEvent(alertsChanged, () => void query.refetch());
-  return query;
-}
-
 export const useClubTable = (id: string): ApiPages<Api['clubTable']> =>
   useApiPages(laddersApi.clubTable, { params: { id }, query: {} });
 
 export const useLadder = (id: string): ApiPages<Api['read']> =>
-  useRefetchOnAlert(useApiPages(laddersApi.read, { params: { id }, query: {} }));
+  useApiPages(laddersApi.read, { params: { id }, query: {} }, useRefreshOnAlert(laddersApi.read));
 
 /** Kept on the device, so that the console opens from Home on a court with no signal. */
 export const useOpenChallenges = (): ApiQuery<Api['openChallenges']> =>
-  useRefetchOnAlert(useApiQuery(laddersApi.openChallenges, {}, { persist: true }));
+  useApiQuery(
+    laddersApi.openChallenges,
+    {},
+    { persist: true, ...useRefreshOnAlert(laddersApi.openChallenges) },
+  );
 
 export const useJoinLadder = (): ApiMutation<Api['join']> =>
   useApiMutation(laddersApi.join, changesLadder);

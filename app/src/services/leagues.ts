@@ -19,8 +19,9 @@ import {
   type ApiQuery,
 } from '../api/hooks';
 import { queryClient, refreshQueries } from '../api/queryClient';
-import { usePollInterval, useRoom, useSocketEvent } from '../api/socket';
+import { usePollInterval, useRooms, useSocketEvent } from '../api/socket';
 import { useUser } from '../context/session';
+import { useRefreshOnAlert } from './alerts';
 
 type Leagues = typeof leaguesApi;
 type Ties = typeof tiesApi;
@@ -42,7 +43,7 @@ export const useMyLeagues = (): ApiPages<Leagues['mine']> =>
   useApiPages(leaguesApi.mine, { query: {} }, { persist: true });
 
 export const useNextSteps = (): ApiQuery<Leagues['next']> =>
-  useApiQuery(leaguesApi.next, {}, { persist: true });
+  useApiQuery(leaguesApi.next, {}, { persist: true, ...useRefreshOnAlert(leaguesApi.next) });
 
 export const useLeague = (id: string): ApiQuery<Leagues['read']> =>
   useApiQuery(
@@ -69,7 +70,7 @@ export const useTie = (id: string): ApiQuery<Ties['read']> =>
   );
 
 export function useLeagueUpdates(leagueId: string | undefined): void {
-  useRoom(leagueId ? leagueRoom(leagueId) : null);
+  useRooms(leagueId ? [leagueRoom(leagueId)] : [], () => void refreshQueries(READS));
   useSocketEvent(leagueChanged, (change) => {
     if (change.leagueId === leagueId)
       void refreshQueries(change.scoreOnly ? [tiesApi.read] : READS);

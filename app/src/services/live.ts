@@ -9,10 +9,9 @@ import {
 } from '@squash/core/draws/drawMatch';
 import { federationApi } from '@squash/core/federation/api';
 import { liveApi } from '@squash/core/live/api';
-import { useEffect } from 'react';
 import { useApiQuery } from '../api/hooks';
 import { queryClient, refreshQueries } from '../api/queryClient';
-import { usePollInterval, useRooms, useSocketConnected, useSocketEvent } from '../api/socket';
+import { usePollInterval, useRooms, useSocketEvent } from '../api/socket';
 
 const CLOCK_CHECK_MS = 30_000;
 
@@ -60,19 +59,11 @@ const reloadPlay = (): void => void refreshQueries(PLAY_ENDPOINTS);
  * `refetchInterval` for their queries, which polls while the socket is down.
  */
 export function useLiveTournaments(tournamentIds: readonly string[]): number | false {
-  useRooms(tournamentIds.map(tournamentRoom));
+  useRooms(tournamentIds.map(tournamentRoom), reloadPlay);
   const follows = ({ tournamentId }: { tournamentId: string }): boolean =>
     tournamentIds.includes(tournamentId);
   useSocketEvent(drawScoreUpdated, (update) => follows(update) && showScore(update));
   useSocketEvent(drawChanged, (change) => follows(change) && reloadPlay());
-
-  // Whatever was sent before the socket joined is not sent again.
-  const roomCount = new Set(tournamentIds).size;
-  const connected = useSocketConnected();
-  useEffect(() => {
-    if (connected && roomCount > 0) reloadPlay();
-  }, [connected, roomCount]);
-
   return usePollInterval();
 }
 

@@ -20,7 +20,8 @@ import {
   type ApiQuery,
 } from '../api/hooks';
 import { queryClient, refreshQueries } from '../api/queryClient';
-import { usePollInterval, useRoom, useSocketConnected, useSocketEvent } from '../api/socket';
+import { usePollInterval, useRooms, useSocketEvent } from '../api/socket';
+import { useRefreshOnAlert } from './alerts';
 
 type Api = typeof matchesApi;
 
@@ -28,7 +29,11 @@ export const useMatchHistory = (opponentId?: string): ApiPages<Api['history']> =
   useApiPages(matchesApi.history, { query: { opponentId } });
 
 export const useResultsToConfirm = (): ApiQuery<Api['toConfirm']> =>
-  useApiQuery(matchesApi.toConfirm, { query: { limit: 3 } });
+  useApiQuery(
+    matchesApi.toConfirm,
+    { query: { limit: 3 } },
+    useRefreshOnAlert(matchesApi.toConfirm),
+  );
 
 export const useDisputedMatches = (): ApiPages<Api['disputes']> =>
   useApiPages(matchesApi.disputes, { query: {} });
@@ -88,15 +93,9 @@ export function useWatchedMatch(id: string): {
   const eventCount = match.data?.eventCount ?? 0;
   const log = useApiQuery(matchesApi.events, { params: { id } }, { enabled: eventCount > 0 });
 
-  useRoom(matchRoom(id));
+  useRooms([matchRoom(id)], () => void reloadMatch());
   useSocketEvent(scoreUpdated, (update) => update.matchId === id && applyUpdate(update));
   useSocketEvent(matchStatusChanged, ({ matchId }) => matchId === id && void refreshQueries());
-
-  // Whatever was sent before the socket joined is not sent again.
-  const connected = useSocketConnected();
-  useEffect(() => {
-    if (connected) void reloadMatch();
-  }, [connected]);
 
   const logIsBehind = log.data !== undefined && log.data.items.length < eventCount;
   const { refetch } = log;

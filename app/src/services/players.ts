@@ -1,4 +1,3 @@
-import { alertsChanged } from '@squash/core/alerts/api';
 import { chatMessageSent } from '@squash/core/chat/api';
 import { playersApi } from '@squash/core/players/api';
 import type { Coordinates } from '@squash/core/players/location';
@@ -21,6 +20,7 @@ import {
 } from '../api/hooks';
 import { refreshQueries } from '../api/queryClient';
 import { usePollInterval, useSocketEvent } from '../api/socket';
+import { useRefreshOnAlert } from './alerts';
 import { useChat, type Chat } from './chat';
 
 type Requests = typeof requestsApi;
@@ -34,7 +34,6 @@ const SHOWING_REQUESTS = [...INBOX, requestsApi.read, playersApi.read, playersAp
 export function useRequestUpdates(): void {
   useSocketEvent(requestsChanged, () => void refreshQueries(SHOWING_REQUESTS));
   useSocketEvent(chatMessageSent, ({ kind }) => kind === 'request' && void refreshQueries(INBOX));
-  useSocketEvent(alertsChanged, () => void refreshQueries([openGamesApi.list]));
 }
 
 export const useNearbyPlayers = (here?: Coordinates): ApiPages<typeof playersApi.nearby> =>
@@ -72,7 +71,7 @@ export function useRequestChat(id: string, inView: boolean): Chat {
 }
 
 export const useOpenGames = (): ApiPages<Games['list']> =>
-  useApiPages(openGamesApi.list, { query: {} });
+  useApiPages(openGamesApi.list, { query: {} }, useRefreshOnAlert(openGamesApi.list));
 
 export const usePostOpenGame = (): ApiMutation<Games['post']> =>
   useApiMutation(openGamesApi.post, { refresh: [openGamesApi.list] });

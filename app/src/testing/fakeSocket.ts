@@ -9,6 +9,7 @@ export const fakeSocket = {
   io: new EventEmitter(),
   /** What the app sent. */
   emit: jest.fn(),
+  emitWithAck: async (...sent) => fakeSocket.emit(...sent),
   on: (name, listener) => fromServer.on(name, listener),
   off: (name, listener) => fromServer.off(name, listener),
   connect: () => fakeSocket,

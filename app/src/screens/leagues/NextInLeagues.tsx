@@ -1,6 +1,4 @@
-import { alertsChanged } from '@squash/core/alerts/api';
 import type { ReactNode } from 'react';
-import { useSocketEvent } from '../../api/socket';
 import { Section } from '../../components/layout';
 import { MissingNote } from '../../components/states';
 import { useNextSteps } from '../../services/leagues';
@@ -10,9 +8,8 @@ import { UnsentResultCard } from './UnsentResultCard';
 
 export default function NextInLeagues(): ReactNode {
   const query = useNextSteps();
-  const { data, refetch } = query;
+  const { data } = query;
   const unsent = useUnsentResults();
-  useSocketEvent(alertsChanged, () => void refetch());
   const steps = data?.items ?? [];
   if (steps.length + unsent.length === 0) return <MissingNote what="your leagues" query={query} />;
   return (

@@ -1,6 +1,4 @@
-import { alertsChanged } from '@squash/core/alerts/api';
 import type { ReactNode } from 'react';
-import { useSocketEvent } from '../../api/socket';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/layout';
 import { MissingNote } from '../../components/states';
@@ -10,8 +8,7 @@ import { MatchCard } from './MatchCard';
 
 export default function ResultsToConfirm(): ReactNode {
   const query = useResultsToConfirm();
-  const { data, refetch } = query;
-  useSocketEvent(alertsChanged, () => void refetch());
+  const { data } = query;
   if (!data?.items.length) return <MissingNote what="results to confirm" query={query} />;
   return (
     <Section
