@@ -17,8 +17,8 @@ export function useRefreshOnAlert(endpoint: Endpoint): QueryOptions {
 }
 
 /** Newest first. `firstPage.unread` counts the unread ones on every page. */
-export const useAlerts = (refetchInterval?: number | false): ApiPages<typeof alertsApi.list> =>
-  useApiPages(alertsApi.list, { query: {} }, { persist: true, refetchInterval });
+export const useAlerts = (options?: QueryOptions): ApiPages<typeof alertsApi.list> =>
+  useApiPages(alertsApi.list, { query: {} }, { persist: true, ...options });
 
 export const useMarkAlertsRead = (): ApiMutation<typeof alertsApi.markRead> =>
   useApiMutation(alertsApi.markRead, { refresh: [alertsApi.list] });

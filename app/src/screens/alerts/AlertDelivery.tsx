@@ -1,8 +1,6 @@
-import { alertsApi, alertsChanged } from '@squash/core/alerts/api';
+import { alertsApi } from '@squash/core/alerts/api';
 import { useEffect } from 'react';
 import { credentials } from '../../api/credentials';
-import { refreshQueries } from '../../api/queryClient';
-import { usePollInterval, useSocketEvent } from '../../api/socket';
 import { useStore } from '../../api/store';
 import { showToast } from '../../components/toast';
 import { useUser } from '../../context/session';
@@ -14,7 +12,7 @@ import {
   plannedReminders,
   scheduleReminders,
 } from '../../services/alertDelivery';
-import { useAlerts } from '../../services/alerts';
+import { useAlerts, useRefreshOnAlert } from '../../services/alerts';
 import { notifier } from '../../services/notifier/notifier';
 
 /** A marker's eyes are on the court, and a toast would cover the decision buttons. */
@@ -25,11 +23,9 @@ function showInApp({ text }: { text: string }): void {
 /** Hands the account's alerts and reminders to the notifier for as long as it is signed in. */
 export default function AlertDelivery(): null {
   const { id, mutedAlertKinds } = useUser();
-  const alerts = useAlerts(usePollInterval()).firstPage?.items;
+  const alerts = useAlerts(useRefreshOnAlert(alertsApi.list)).firstPage?.items;
   const reminders = useStore(plannedReminders);
   const answers = useStore(permissionAnswers);
-
-  useSocketEvent(alertsChanged, () => void refreshQueries([alertsApi.list]));
 
   useEffect(() => notifier.onNotification(({ link }) => openPath(link ?? '/alerts')), []);
 
