@@ -1,8 +1,10 @@
 import { createContext, memo, use, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { edged } from '../theme/paint';
+import { stacked } from '../theme/stacked';
 import { usePalette } from '../theme/surface';
 import { space } from '../theme/theme';
+import { BareView } from './BareView';
 import { Icon } from './Icon';
 import type { Option } from './option';
 import { Loading } from './states';
@@ -39,14 +41,14 @@ const OptionRow = memo(function OptionRow({
       style={[styles.option, edged(edge)]}
     >
       <Icon name={chosen ? on : off} size={22} />
-      <View style={styles.words}>
+      <BareView style={styles.words}>
         <Text variant={chosen ? 'strong' : 'body'}>{option.label}</Text>
         {option.detail ? (
           <Text variant="small" tone="quiet">
             {option.detail}
           </Text>
         ) : null}
-      </View>
+      </BareView>
       {option.count !== undefined && (
         <Text variant="mono" tone="quiet">
           {option.count}
@@ -70,7 +72,7 @@ interface OptionListProps extends Pick<OptionRowProps, 'multiple' | 'onPick'> {
 export const OptionList = memo(function OptionList(props: OptionListProps) {
   const { options, loading, emptyText, ...picking } = props;
   const empty = emptyText && (
-    <Text tone="quiet" style={styles.empty}>
+    <Text tone="quiet" style={[stacked, styles.empty]}>
       {emptyText}
     </Text>
   );
@@ -79,6 +81,7 @@ export const OptionList = memo(function OptionList(props: OptionListProps) {
       data={options}
       initialNumToRender={16}
       windowSize={4}
+      contentContainerStyle={stacked}
       keyExtractor={({ value, group }) => `${group}/${value}`}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={loading ? <Loading /> : <>{empty}</>}

@@ -6,19 +6,25 @@ import {
   type ReactNode,
   type Ref,
   use,
-  useLayoutEffect,
-  useRef,
   useState,
 } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  FlatList,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useTrailing } from '../../components/afterPaint';
 import { NextPage, nextPageLoader, useEndlessScroll } from '../../components/endlessScroll';
 import { usePageMargins, usePullToRefresh } from '../../components/pageFrame';
 import { ErrorState, Skeleton } from '../../components/states';
 import { type Calendar, reloadCalendar } from '../../services/tournamentsCalendar';
+import { stacked } from '../../theme/stacked';
 import { space } from '../../theme/theme';
 import { CalendarRow } from './CalendarRow';
 import { SeasonAge, SeasonNotice } from './SeasonNotice';
+import { useRewind } from './useRewind';
 
 /** These fill a phone's screen, and are drawn at once. The rest follow. */
 const FIRST_PLACES = [0, 1, 2, 3, 4];
@@ -39,8 +45,13 @@ function ListEnd({ calendar }: { calendar: Calendar }): ReactNode {
   return tournaments && <SeasonAge season={season} />;
 }
 
-const Scroller = memo(function Scroller(props: { ref: Ref<FlatList>; calendar: Calendar }) {
-  const { ref, calendar } = props;
+interface ScrollerProps {
+  ref: Ref<FlatList>;
+  calendar: Calendar;
+  onScroll: ScrollViewProps['onScroll'];
+}
+
+const Scroller = memo(function Scroller({ ref, calendar, onScroll }: ScrollerProps) {
   const { tournaments = [], paging } = calendar;
   // However far the last filter was scrolled, a new one starts with a few rows.
   const filterKey = filterKeyOf(calendar);
@@ -61,16 +72,18 @@ const Scroller = memo(function Scroller(props: { ref: Ref<FlatList>; calendar: C
         <CalendarRow calendar={calendar} place={FIRST_PLACES.length + index} />
       )}
       ListHeaderComponent={TopSlot}
+      ListHeaderComponentStyle={stacked}
       ListFooterComponent={allDrawn ? <ListEnd calendar={calendar} /> : null}
       maxToRenderPerBatch={5}
       windowSize={7}
       {...endless}
       onEndReachedThreshold={1}
+      onScroll={onScroll}
       refreshControl={usePullToRefresh(reloadCalendar)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.scroller}
-      contentContainerStyle={[usePageMargins(), styles.list]}
+      contentContainerStyle={[usePageMargins(), stacked, styles.list]}
     />
   );
 });
@@ -88,9 +101,8 @@ export function CalendarList({ calendar, empty, covered }: CalendarListProps): R
   const { tournaments, error } = calendar;
   const trailing = useTrailing(calendar);
   const { height } = useWindowDimensions();
-  const list = useRef<FlatList>(null);
   const filterKey = filterKeyOf(calendar);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+  const rewinding = useRewind(filterKey);
 
   let rows: ReactNode = FIRST_PLACES.map((place) => (
     <CalendarRow key={place} calendar={covered && place > 0 ? trailing : calendar} place={place} />
@@ -103,7 +115,7 @@ export function CalendarList({ calendar, empty, covered }: CalendarListProps): R
   // The last filter's later rows are kept out of sight until they are replaced.
   const outdated = !covered && filterKeyOf(trailing) !== filterKey;
   const top = (
-    <View style={outdated && { minHeight: height - BARS_HEIGHT }}>
+    <View style={[stacked, outdated && { minHeight: height - BARS_HEIGHT }]}>
       {tournaments && error && (
         <View style={styles.notice}>
           <SeasonNotice calendar={calendar} />
@@ -114,7 +126,7 @@ export function CalendarList({ calendar, empty, covered }: CalendarListProps): R
   );
   return (
     <Top value={top}>
-      <Scroller ref={list} calendar={trailing} />
+      <Scroller {...rewinding} calendar={trailing} />
     </Top>
   );
 }

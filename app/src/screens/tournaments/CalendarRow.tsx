@@ -5,6 +5,7 @@ import { BareView } from '../../components/BareView';
 import { Text } from '../../components/Text';
 import { useSession } from '../../context/session';
 import type { Calendar } from '../../services/tournamentsCalendar';
+import { stacked } from '../../theme/stacked';
 import { space } from '../../theme/theme';
 import { TournamentCard } from './TournamentCard';
 
@@ -16,9 +17,9 @@ export const CalendarRow = memo(function CalendarRow(props: { calendar: Calendar
   const tournament = tournaments?.[place];
   if (!tournament) return null;
   return (
-    <BareView style={styles.row}>
+    <BareView style={[stacked, styles.row]}>
       {!sameMonth(tournament.startDate, tournaments[place - 1]?.startDate ?? '') && (
-        <Text variant="heading" role="heading" aria-level={2} style={styles.month}>
+        <Text variant="heading" role="heading" aria-level={2} style={[stacked, styles.month]}>
           {monthHeading(tournament.startDate)}
         </Text>
       )}

@@ -12,6 +12,7 @@ import { Pill, SampleTag } from '../../components/Pill';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../navigation/navigate';
+import { stacked } from '../../theme/stacked';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme/theme';
 import { placeLine } from './place';
 import { StatusPill } from './StatusPill';
@@ -57,14 +58,14 @@ export const TournamentCard = memo(function TournamentCard({
     <Card testID="tournament-card" style={styles.card}>
       <Tappable style={styles.main} onPress={() => navigation.navigate('TournamentPage', { id })}>
         <DateBlock {...tournament} />
-        <BareView style={styles.words}>
-          <Text variant="strong" style={styles.name}>
+        <BareView style={[stacked, styles.words]}>
+          <Text variant="strong" style={[stacked, styles.name]}>
             {name}
           </Text>
-          <Text variant="small" tone="quiet">
+          <Text variant="small" tone="quiet" style={[stacked, styles.line]}>
             {placeLine(tournament, country)}
           </Text>
-          <Text variant="small" tone="quiet">
+          <Text variant="small" tone="quiet" style={[stacked, styles.line]}>
             {lead ? <Text variant="label">{lead.label}</Text> : 'Categories to be announced'}
             {lead?.others ? ` and ${lead.others} more` : null}
           </Text>
@@ -103,14 +104,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   months: { fontSize: 12, textTransform: 'uppercase' },
-  words: { flex: 1, gap: 1 },
+  words: { flex: 1 },
+  line: { marginTop: 1 },
   name: { paddingRight: TOUCH_TARGET - space.md },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: 6,
-    marginTop: space.xs,
+    marginTop: 5,
   },
   bookmark: { position: 'absolute', top: 2, right: 2 },
 });
