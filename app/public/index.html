@@ -26,6 +26,15 @@
         align-content: flex-start;
         min-width: 0;
         min-height: 0;
+        border: 0 solid black;
+      }
+      :where([data-tappable]) {
+        position: relative;
+        z-index: 0;
+        align-items: stretch;
+        margin: 0;
+        padding: 0;
+        background-color: transparent;
       }
       :where([data-text]) {
         box-sizing: border-box;

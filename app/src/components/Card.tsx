@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { edged, filled } from '../theme/paint';
 import { Surface, usePalette } from '../theme/surface';
 import { colors, radius, space } from '../theme/theme';
+import { BareView, type BareViewProps } from './BareView';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export interface CardProps extends ViewProps {
+export interface CardProps extends BareViewProps {
   /** Makes the whole card one button, so put no other control inside it. */
   onPress?: () => void;
   /** A gold edge, for the one card that matters most. */
@@ -19,7 +20,7 @@ export function Card({ onPress, highlighted, style, ...rest }: CardProps): React
   return onPress ? (
     <Tappable onPress={onPress} style={look} {...rest} />
   ) : (
-    <View style={look} {...rest} />
+    <BareView style={look} {...rest} />
   );
 }
 
@@ -68,7 +69,13 @@ export function ReminderCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: 14, borderRadius: radius.card, borderWidth: 1 },
+  card: {
+    position: 'relative',
+    gap: space.sm,
+    padding: 14,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
   headline: { gap: 6, padding: space.lg, borderRadius: radius.hero },
   overline: { textTransform: 'uppercase' },
   reminder: { gap: 6, backgroundColor: colors.reminder },

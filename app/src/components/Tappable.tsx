@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '../theme/theme';
 
-export interface TappableProps extends ViewProps {
+/** What both this and its twin for browsers understand. */
+type SharedProps = Pick<
+  ViewProps,
+  'children' | 'style' | 'role' | 'testID' | 'onLayout' | (keyof ViewProps & `aria-${string}`)
+>;
+
+export interface TappableProps extends SharedProps {
   onPress: () => void;
   disabled?: boolean;
   /** In a browser, act as the finger lifts, as a phone always does, and leave the focus where it is. */

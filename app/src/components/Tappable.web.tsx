@@ -1,11 +1,12 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { unstable_createElement as createElement } from 'react-native-web';
 import { TOUCH_TARGET } from '../theme/theme';
 import { listenForTaps } from './browserTaps';
 import type { TappableProps } from './Tappable';
 
-/** index.html gives these their pressed look. */
-const MARK = { tappable: '' };
+/** index.html gives these their base and pressed looks. */
+const MARK = { view: '', tappable: '' };
 const INSTANT_MARK = { ...MARK, instant: '' };
 
 listenForTaps();
@@ -26,21 +27,18 @@ export function Tappable({
   instant,
   ...rest
 }: TappableProps): ReactNode {
-  const browserProps: object = {
+  const props: object = {
+    role,
+    'aria-disabled': disabled,
+    tabIndex: disabled ? -1 : 0,
+    style: [styles.target, style, disabled && styles.disabled],
     dataSet: instant ? INSTANT_MARK : MARK,
     onClick: disabled ? undefined : () => onPress(),
     onKeyDown: role === 'button' ? undefined : clickOnKey,
+    ...rest,
   };
-  return (
-    <View
-      role={role}
-      aria-disabled={disabled}
-      tabIndex={disabled ? -1 : 0}
-      style={[styles.target, style, disabled && styles.disabled]}
-      {...browserProps}
-      {...rest}
-    />
-  );
+  // Only the library's view, which costs more to draw, can measure itself.
+  return 'onLayout' in rest ? <View {...props} /> : createElement('div', props);
 }
 
 const styles = StyleSheet.create({
