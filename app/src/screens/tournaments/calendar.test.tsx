@@ -68,6 +68,17 @@ describe('the calendar', () => {
     expect(await screen.findByText('Marina Classic')).toBeTruthy();
   });
 
+  it('loads the season again when the list is pulled', async () => {
+    await renderApp('/tournaments');
+    await screen.findByText('Marina Classic');
+    const added = sampleTournament(4, { name: 'Capital Cup' });
+    fakeApi.on(tournamentsApi.season, { now, complete: true, items: [marina, added] });
+
+    const { refreshControl } = screen.getByTestId('tournament-list').props;
+    await act(async () => refreshControl.props.onRefresh());
+    expect(await screen.findByText('Capital Cup')).toBeTruthy();
+  });
+
   it('does not call the watch list empty when it could not be loaded', async () => {
     fakeApi.on(tournamentsApi.watched, fail(noConnection()));
     await renderApp('/watch-list', { user });
